@@ -1,0 +1,5 @@
+export const MAX_LOCATION_COUNT = 15;
+export const MAX_LOCATION_NAME_LENGTH = 30;
+export const MAX_CLAIMS_PER_OWNER_CODE = 3;
+export const MAX_GEOCODE_QUERY_LENGTH = 200;
+export const MAX_REQUEST_BODY_BYTES = 64 * 1024;
