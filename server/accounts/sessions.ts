@@ -1,0 +1,33 @@
+import type {ServerContext} from '../context';
+import type {Database} from '../database/connection';
+import {generateToken, hashSecret} from './secrets';
+import type {UserRow} from './tables';
+
+export interface Session {
+  id: string;
+  user: Pick<UserRow, 'id' | 'entitlement' | 'entitlementExpiresAt' | 'units' | 'hailSensitivity'>;
+}
+
+/** Returns the session token. Only its hash is stored. */
+export async function createSession(database: Database, userId: string, now: Date): Promise<string> {
+  const token = generateToken();
+  await database
+    .insertInto('sessions')
+    .values({tokenHash: hashSecret(token), userId, createdAt: now})
+    .execute();
+  return token;
+}
+
+export async function findSession({database}: ServerContext, token: string): Promise<Session | undefined> {
+  const row = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id as sessionId', 'users.id', 'entitlement', 'entitlementExpiresAt', 'units', 'hailSensitivity'])
+    .where('tokenHash', '=', hashSecret(token))
+    .executeTakeFirst();
+  if (row === undefined) {
+    return undefined;
+  }
+  const {sessionId, ...user} = row;
+  return {id: sessionId, user};
+}

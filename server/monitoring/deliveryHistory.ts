@@ -1,0 +1,46 @@
+import type {Database} from '../database/connection';
+import {isAnyOf} from '../database/expressions';
+import {groupBy} from '../groupBy';
+import type {AssessedLocation} from './assessUser';
+import type {HailDelivery} from './hailNotificationRules';
+
+export interface DeliveryHistory {
+  hasDelivery: (locationId: string, alertId: string, deviceId: number) => boolean;
+  /** Oldest first. */
+  listHailDeliveries: (locationId: string) => HailDelivery[];
+}
+
+/** Loads the deliveries on which a decision about `locations` can depend. */
+export async function loadDeliveryHistory(database: Database, locations: AssessedLocation[]): Promise<DeliveryHistory> {
+  const alertedLocations = locations.filter(location => location.notifiableAlerts.length > 0);
+  const alertedLocationIds = alertedLocations.map(({id}) => id);
+  const alertIds = new Set(alertedLocations.flatMap(location => location.notifiableAlerts.map(({id}) => id)));
+  const alertDeliveries = await database
+    .selectFrom('deliveries')
+    .select(['locationId', 'alertId', 'deviceId'])
+    .where(isAnyOf('locationId', alertedLocationIds))
+    .where(isAnyOf('alertId', [...alertIds]))
+    .execute();
+
+  const hailLocationIds = locations
+    .filter(({hail, hailState}) => hailState?.isRisePending || hail?.reason.source === 'storm')
+    .map(({id}) => id);
+  const hailDeliveries = await database
+    .selectFrom('deliveries')
+    .select(['locationId', 'hailRisk', 'hailSource', 'eventKey', 'sentAt'])
+    .where(isAnyOf('locationId', hailLocationIds))
+    .where('hailRisk', 'is not', null)
+    .where('status', '!=', 'failed')
+    .orderBy('createdAt')
+    .execute();
+
+  const alertDeliveriesByLocationId = groupBy(alertDeliveries, row => row.locationId);
+  const hailDeliveriesByLocationId = groupBy(hailDeliveries, row => row.locationId);
+  return {
+    hasDelivery: (locationId, alertId, deviceId) =>
+      (alertDeliveriesByLocationId.get(locationId) ?? []).some(
+        row => row.alertId === alertId && row.deviceId === deviceId,
+      ),
+    listHailDeliveries: locationId => hailDeliveriesByLocationId.get(locationId) ?? [],
+  };
+}

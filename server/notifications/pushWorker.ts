@@ -1,0 +1,74 @@
+import {hash} from 'node:crypto';
+
+import pRetry from 'p-retry';
+
+import {MINUTE_MS} from '@hail/common/durations';
+import type {ServerContext} from '../context';
+import {groupBy} from '../groupBy';
+import {claimPushes, type ClaimedPush, type Recipient} from './claimPushes';
+import {buildNotificationContent, type NotificationContent} from './notificationContent';
+import {discardPushes, recordAttempts, type PushAttempt} from './pushResults';
+import type {PushResult} from './transports/pushSender';
+
+/** A batch whose result is never recorded is sent again, so recording outlasts a database restart. */
+const RECORDING_RETRY_OPTIONS = {retries: Infinity, factor: 1, minTimeout: 200, maxRetryTime: 10 * MINUTE_MS};
+
+async function sendPush(
+  {pushSenders}: ServerContext,
+  push: ClaimedPush,
+  {platform, pushToken}: Recipient,
+  {title, body, hasSound, isTimeSensitive, expiresAt}: NotificationContent,
+): Promise<PushAttempt> {
+  const data = push.kind === 'test' ? {} : {alertId: push.alertId};
+  // An event key can exceed the 64 bytes that APNs allows in a collapse id.
+  const collapseId = hash('sha256', push.eventKey, 'base64url');
+  const result = await pushSenders[platform]?.send(pushToken, title, body, data, hasSound, {
+    collapseId,
+    expiresAt,
+    isTimeSensitive,
+  });
+  return {push, result: result ?? {status: 'rejected', reason: `No push sender is configured for ${platform}`}};
+}
+
+function reportResults({logger, metrics}: ServerContext, results: PushResult[]): void {
+  for (const [status, group] of groupBy(results, result => result.status)) {
+    metrics.pushCount.inc({status}, group.length);
+    const reasons = new Set(group.flatMap(result => ('reason' in result ? result.reason : [])));
+    if (reasons.size > 0) {
+      logger.warn({status, pushCount: group.length, reasons: [...reasons]}, 'Pushes were not accepted');
+    }
+  }
+}
+
+/** Claims, sends and records one batch. No transaction is open during the send. */
+export async function sendNextPushBatch(context: ServerContext): Promise<boolean> {
+  const {database, getNow} = context;
+  const pushes = await claimPushes(database, getNow());
+  if (pushes.length === 0) {
+    return false;
+  }
+  const weather = await context.weather.getSnapshot();
+  const now = getNow();
+
+  const sends: Promise<PushAttempt>[] = [];
+  const obsoletePushes: ClaimedPush[] = [];
+  for (const push of pushes) {
+    const content = push.recipient && buildNotificationContent(push, push.recipient, weather, now);
+    if (push.recipient === null || content === null) {
+      obsoletePushes.push(push);
+    } else {
+      sends.push(sendPush(context, push, push.recipient, content));
+    }
+  }
+  const attempts = await Promise.all(sends);
+
+  reportResults(
+    context,
+    attempts.map(attempt => attempt.result),
+  );
+  await pRetry(() => recordAttempts(database, attempts, getNow()), RECORDING_RETRY_OPTIONS);
+  if (obsoletePushes.length > 0) {
+    await discardPushes(database, obsoletePushes);
+  }
+  return true;
+}

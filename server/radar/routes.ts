@@ -1,0 +1,5 @@
+// PLACEHOLDER
+import type {ServerContext} from '../context';
+import type {Api} from '../http/types';
+
+export function registerRadarRoutes(_api: Api, _context: ServerContext): void {}

@@ -1,0 +1,27 @@
+import {z} from 'zod';
+
+export const originSchema = z
+  .url({protocol: /^https?$/, error: 'expected an http:// or https:// URL'})
+  .overwrite(url => url.replace(/\/+$/, ''));
+
+const INTERVAL_MESSAGE = 'expected a whole number of seconds from 1 to 3600';
+const pollIntervalSchema = z.coerce.number(INTERVAL_MESSAGE).int().min(1).max(3600).default(30);
+
+/** The environment variables that routes and jobs read. Each adapter declares its own. */
+export const settingsSchema = z.object({
+  PUBLIC_URL: originSchema,
+  NWS_USER_AGENT: z.string('expected the app name and a contact address, in ASCII').regex(/^[ -~]+$/),
+  NWS_BASE_URL: originSchema.default('https://api.weather.gov'),
+  SPC_BASE_URL: originSchema.default('https://www.spc.noaa.gov'),
+  PROBSEVERE_BASE_URL: originSchema.default('https://mrms.ncep.noaa.gov'),
+  RADAR_BASE_URL: originSchema.default('https://opengeo.ncep.noaa.gov'),
+  ALERT_POLL_INTERVAL_SECONDS: pollIntervalSchema,
+  STORM_POLL_INTERVAL_SECONDS: pollIntervalSchema,
+  TRUSTED_PROXIES: z
+    .string()
+    .transform(list => list.split(',').map(address => address.trim()))
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'expected IP addresses or CIDR ranges')))
+    .default([]),
+  METRICS_TOKEN: z.string().min(16, 'expected at least 16 characters').optional(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
