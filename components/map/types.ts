@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+
+import type {AreaGeometry, Position} from '@hail/common/schemas/primitives';
+import type {RadarFrame} from '@hail/common/schemas/radar';
+
+export type MapStyle = 'standard' | 'satellite' | 'hybrid';
+
+/** Degrees of longitude and latitude; `west` is at most `east`. */
+export interface MapBounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** Distances from the edges of the map, in points. */
+export interface MapInsets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface MapMarker {
+  id: string;
+  position: Position;
+  /** Drawn with the middle of its bottom edge at `position`. */
+  content: ReactElement;
+  /** When false, the marker is hidden while it would overlap another marker. */
+  allowOverlap: boolean;
+}
+
+export interface MapArea {
+  id: string;
+  geometry: AreaGeometry;
+  color: string;
+  fillOpacity: number;
+  isDashed: boolean;
+}
+
+/** The tiles of a layer load at any `opacity`, including 0. */
+export interface RadarLayer extends RadarFrame {
+  opacity: number;
+}
+
+/** The props of the `MapView` service. The map fills its parent. */
+export interface MapViewProps {
+  accessibilityLabel: string;
+  mapStyle: MapStyle;
+  /** The camera fits these bounds on mount and whenever the object's identity changes. */
+  bounds: MapBounds;
+  /** The edges that controls cover. The fitted bounds and the map's attribution stay inside them. */
+  insets: MapInsets;
+  markers: MapMarker[];
+  /** Drawn above `radarLayers`, the last area on top. */
+  areas?: MapArea[];
+  radarLayers?: RadarLayer[];
+  onPress?: (position: Position) => void;
+  /** Called each time the base map of a `mapStyle` has loaded. */
+  onStyleLoad: () => void;
+}
