@@ -1,0 +1,30 @@
+import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+
+import {DAY_MS} from '@hail/common/durations';
+
+type Instant = Date | string | number;
+
+/** Example: "3:42 PM". */
+export function formatTime(instant: Instant, timeZone: string): string {
+  return formatInTimeZone(instant, timeZone, 'h:mm a');
+}
+
+/** Example: "2026-05-01". */
+export function getCalendarDate(instant: Instant, timeZone: string): string {
+  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+}
+
+/** Example: "May 1, 2026". */
+export function formatDate(instant: Instant, timeZone: string): string {
+  return formatInTimeZone(instant, timeZone, 'MMM d, yyyy');
+}
+
+/** Returns "3:42 PM" on the date of `now`, "Tue 3:42 PM" within 6 days of it, and otherwise "May 1, 3:42 PM". */
+export function formatTimeWithDay(instant: Instant, now: Date, timeZone: string): string {
+  const time = formatTime(instant, timeZone);
+  if (getCalendarDate(instant, timeZone) === getCalendarDate(now, timeZone)) {
+    return time;
+  }
+  const isWeekdayUnambiguous = Math.abs(new Date(instant).getTime() - now.getTime()) < 6 * DAY_MS;
+  return `${formatInTimeZone(instant, timeZone, isWeekdayUnambiguous ? 'EEE' : 'MMM d,')} ${time}`;
+}
