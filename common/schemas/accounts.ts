@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {subscriptionSchema} from './billing';
 import {timestampSchema, uuidSchema} from './primitives';
 
 export const entitlementSchema = z.enum(['none', 'subscriber', 'owner']);
@@ -55,7 +56,10 @@ export const userSchema = userSettingsSchema.extend({
   email: z.string(),
   /** `none` once a subscription has lapsed; `entitlementExpiresAt` then keeps the time of the lapse. */
   entitlement: entitlementSchema,
+  /** The time at which access ends unless the store confirms a renewal. It is later than `subscription.periodEndsAt`. */
   entitlementExpiresAt: timestampSchema.nullable(),
+  /** The active store subscription, which an owner can have too. */
+  subscription: subscriptionSchema.optional(),
 });
 export type User = z.infer<typeof userSchema>;
 

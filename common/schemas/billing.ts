@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {timestampSchema} from './primitives';
+
 export type PlanId = 'monthly' | 'yearly';
 
 /** Subscription product ids; the same in App Store Connect and the Play Console. */
@@ -15,3 +17,10 @@ export const purchaseRequestSchema = z.object({
   purchaseToken: z.string().regex(/^\w[\w.-]{0,2047}$/, 'Expected a transaction id or a purchase token'),
 });
 export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
+
+export const subscriptionSchema = z.object({
+  store: storeSchema,
+  /** The time of the next renewal when `willRenew` is true, otherwise the end of the subscription. */
+  periodEndsAt: timestampSchema,
+  willRenew: z.boolean(),
+});

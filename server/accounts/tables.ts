@@ -18,4 +18,9 @@ export type UserRow = Selectable<UserTable>;
 export interface AccountTables {
   users: UserTable;
   sessions: {id: Generated<string>; tokenHash: Buffer; userId: string; createdAt: Date};
+  signInTokens: {tokenHash: Buffer; email: string; expiresAt: Date};
+  ownerCodes: {codeHash: Buffer};
+  /** Approved claims. A rejected claim is not stored. */
+  ownerClaims: {codeHash: Buffer; userId: string; claimedAt: Date};
+  rateLimitCounters: {keyHash: Buffer; attemptCount: number; resetsAt: Date};
 }

@@ -1,4 +1,30 @@
-// PLACEHOLDER
 import type {Store} from '@hail/common/schemas/billing';
 
-export type StoreClients = Partial<Record<Store, unknown>>;
+/** The state of a subscription as its store reports it. */
+export interface StoreSubscription {
+  /** Constant across renewals: the App Store's original transaction id, or the Google Play purchase token. */
+  purchaseToken: string;
+  /** The user id that the app attached to the purchase. */
+  userId?: string;
+  /** The purchase that this one replaces after a plan change or a resubscription. */
+  replacedPurchaseToken?: string;
+  /** True in a paid period and in a grace period. */
+  isActive: boolean;
+  isSandbox: boolean;
+  willRenew: boolean;
+  /** The end of the paid period or the grace period. Absent while the first payment is pending. */
+  periodEndsAt?: Date;
+  /** Present while the store awaits our acknowledgement, without which it refunds the purchase. */
+  acknowledgePurchase?: () => Promise<void>;
+}
+
+export interface StoreClient {
+  /**
+   * Resolves to undefined when the store knows no subscription to one of our products under `purchaseToken`.
+   * Rejects when the store gives no usable answer.
+   */
+  fetchSubscription(purchaseToken: string): Promise<StoreSubscription | undefined>;
+}
+
+/** A store without credentials has no client. */
+export type StoreClients = Partial<Record<Store, StoreClient>>;

@@ -23,5 +23,29 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz NOT NULL
     );
     CREATE INDEX ON sessions (user_id);
+
+    CREATE TABLE sign_in_tokens (
+      token_hash bytea PRIMARY KEY,
+      email text NOT NULL,
+      expires_at timestamptz NOT NULL
+    );
+
+    CREATE TABLE owner_codes (
+      code_hash bytea PRIMARY KEY
+    );
+
+    CREATE TABLE owner_claims (
+      code_hash bytea NOT NULL REFERENCES owner_codes,
+      user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      claimed_at timestamptz NOT NULL,
+      PRIMARY KEY (code_hash, user_id)
+    );
+    CREATE INDEX ON owner_claims (user_id);
+
+    CREATE TABLE rate_limit_counters (
+      key_hash bytea PRIMARY KEY,
+      attempt_count integer NOT NULL,
+      resets_at timestamptz NOT NULL
+    );
   `.execute(database);
 }
