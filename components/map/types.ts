@@ -13,6 +13,12 @@ export interface MapBounds {
   north: number;
 }
 
+export interface MapCamera {
+  center: Position;
+  /** At zoom 0 the world is 512 points wide; each level doubles it. */
+  zoom: number;
+}
+
 /** Distances from the edges of the map, in points. */
 export interface MapInsets {
   top: number;
@@ -56,6 +62,8 @@ export interface MapViewProps {
   areas?: MapArea[];
   radarLayers?: RadarLayer[];
   onPress?: (position: Position) => void;
+  /** Called when the camera has stopped moving. */
+  onCameraIdle?: (camera: MapCamera) => void;
   /** Called each time the base map of a `mapStyle` has loaded. */
   onStyleLoad: () => void;
 }

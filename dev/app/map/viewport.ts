@@ -1,0 +1,91 @@
+import type {Position} from '@hail/common/schemas/primitives';
+import {projectPosition, wrapLongitude, type Point} from 'components/map/mercator';
+import type {MapBounds, MapInsets} from 'components/map/types';
+
+const WORLD_SIZE_AT_ZOOM_0 = 512;
+const MIN_WORLD_SIZE = WORLD_SIZE_AT_ZOOM_0;
+const MAX_WORLD_SIZE = WORLD_SIZE_AT_ZOOM_0 * 2 ** 12;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** The visible rectangle, in points, of a square world that is `worldSize` points wide. */
+export interface Viewport extends Size {
+  left: number;
+  top: number;
+  worldSize: number;
+}
+
+function clampWorldSize(worldSize: number): number {
+  return Math.min(Math.max(worldSize, MIN_WORLD_SIZE), MAX_WORLD_SIZE);
+}
+
+export function getZoom({worldSize}: Viewport): number {
+  return Math.log2(worldSize / WORLD_SIZE_AT_ZOOM_0);
+}
+
+export function fitViewport(bounds: MapBounds, {width, height}: Size, insets: MapInsets): Viewport {
+  const northWest = projectPosition({lat: bounds.north, lon: bounds.west});
+  const southEast = projectPosition({lat: bounds.south, lon: bounds.east});
+  const innerWidth = width - insets.left - insets.right;
+  const innerHeight = height - insets.top - insets.bottom;
+  const worldSize = clampWorldSize(
+    Math.min(innerWidth / (southEast.x - northWest.x), innerHeight / (southEast.y - northWest.y)),
+  );
+  return {
+    width,
+    height,
+    worldSize,
+    left: ((northWest.x + southEast.x) * worldSize - innerWidth) / 2 - insets.left,
+    top: ((northWest.y + southEast.y) * worldSize - innerHeight) / 2 - insets.top,
+  };
+}
+
+export function panViewport(viewport: Viewport, offset: Point): Viewport {
+  return {...viewport, left: viewport.left - offset.x, top: viewport.top - offset.y};
+}
+
+/** Scales the world by `factor`, keeping the position under `focalPoint` there. */
+export function zoomViewport(viewport: Viewport, factor: number, focalPoint: Point): Viewport {
+  const worldSize = clampWorldSize(viewport.worldSize * factor);
+  const scale = worldSize / viewport.worldSize;
+  return {
+    ...viewport,
+    worldSize,
+    left: (viewport.left + focalPoint.x) * scale - focalPoint.x,
+    top: (viewport.top + focalPoint.y) * scale - focalPoint.y,
+  };
+}
+
+export function toScreenPoint({left, top, worldSize}: Viewport, position: Position): Point {
+  const {x, y} = projectPosition(position);
+  return {x: x * worldSize - left, y: y * worldSize - top};
+}
+
+export function toPosition({left, top, worldSize}: Viewport, {x, y}: Point): Position {
+  return {
+    lat: (Math.atan(Math.sinh(Math.PI * (1 - (2 * (top + y)) / worldSize))) * 180) / Math.PI,
+    lon: wrapLongitude(((left + x) / worldSize) * 360 - 180),
+  };
+}
+
+/** Adds screen points to the items inside `viewport`, dropping those whose label would overlap an earlier item's. */
+export function layOutLabels<Item extends {position: Position; allowOverlap?: boolean}>(
+  viewport: Viewport,
+  items: Item[],
+  labelSize: Size,
+): (Item & Point)[] {
+  const visibleItems: (Item & Point)[] = [];
+  for (const item of items) {
+    const {x, y} = toScreenPoint(viewport, item.position);
+    const isInside = x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
+    const isOverlapping = (other: Point): boolean =>
+      Math.abs(other.x - x) < labelSize.width && Math.abs(other.y - y) < labelSize.height;
+    if (isInside && (item.allowOverlap || !visibleItems.some(isOverlapping))) {
+      visibleItems.push({...item, x, y});
+    }
+  }
+  return visibleItems;
+}
