@@ -1,4 +1,7 @@
-// PLACEHOLDER
+import {MINUTE_MS} from '@hail/common/durations';
 import type {ScheduledJob} from '../jobs/scheduler';
+import {retryPointLookups} from './retryPointLookups';
 
-export const FORECAST_JOBS: ScheduledJob[] = [];
+export const FORECAST_JOBS: ScheduledJob[] = [
+  {name: 'retry-point-lookups', intervalMs: MINUTE_MS, run: retryPointLookups},
+];
