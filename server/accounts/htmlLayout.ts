@@ -3,6 +3,8 @@ import {APP_NAME} from '@hail/common/appIdentity';
 // Mails and web pages share this layout. It uses tables and inline styles, because mail clients support little else.
 // Arguments are inserted as HTML: never pass text that a user supplied.
 
+export const HTML_CONTENT_TYPE = 'text/html; charset=utf-8';
+
 const FONT_FAMILY = "Lato, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
 
 export function renderButton(label: string, url: string): string {

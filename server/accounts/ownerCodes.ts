@@ -13,7 +13,7 @@ import {hashSecret} from './secrets';
 export type OwnerCode = OwnerClaimRequest;
 
 /** A spreadsheet drops the leading zeros of a number, while the owner types them as printed. */
-function removeLeadingZeros(value: string): string {
+export function removeLeadingZeros(value: string): string {
   return value.replace(/^0+(?=\d+$)/, '');
 }
 
@@ -27,6 +27,15 @@ export async function insertOwnerCodes(database: Database, codes: OwnerCode[]): 
     INSERT INTO owner_codes (code_hash) SELECT unnest(${codes.map(hashOwnerCode)}::bytea[]) ON CONFLICT DO NOTHING
   `.execute(database);
   return Number(numAffectedRows);
+}
+
+export async function isKnownOwnerCode(database: Database, code: OwnerCode): Promise<boolean> {
+  const row = await database
+    .selectFrom('ownerCodes')
+    .select('codeHash')
+    .where('codeHash', '=', hashOwnerCode(code))
+    .executeTakeFirst();
+  return row !== undefined;
 }
 
 /** Makes the user an owner. Throws when `code` is unknown or other accounts have used all its claims. */

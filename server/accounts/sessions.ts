@@ -8,7 +8,7 @@ export interface Session {
   user: Pick<UserRow, 'id' | 'entitlement' | 'entitlementExpiresAt' | 'units' | 'hailSensitivity'>;
 }
 
-/** Returns the session token. Only its hash is stored. */
+/** Returns the session token; only its hash is stored. A session has no expiry, which would silently stop its pushes. */
 export async function createSession(database: Database, userId: string, now: Date): Promise<string> {
   const token = generateToken();
   await database
@@ -30,4 +30,9 @@ export async function findSession({database}: ServerContext, token: string): Pro
   }
   const {sessionId, ...user} = row;
   return {id: sessionId, user};
+}
+
+/** Also deletes, by a foreign key, the device that the session registered. */
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }

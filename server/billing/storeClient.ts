@@ -1,4 +1,12 @@
-import type {Store} from '@hail/common/schemas/billing';
+import {PRODUCT_ID_BY_PLAN, type Store} from '@hail/common/schemas/billing';
+import {uuidSchema} from '@hail/common/schemas/primitives';
+
+/** The user id in a store's answer. The client chose it, so any other text counts as absent. */
+export const attachedUserIdSchema = uuidSchema.optional().catch(undefined);
+
+export function isPlanProduct({productId}: {productId: string}): boolean {
+  return Object.values(PRODUCT_ID_BY_PLAN).includes(productId);
+}
 
 /** The state of a subscription as its store reports it. */
 export interface StoreSubscription {
