@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     projects: [
       {
+        resolve: {tsconfigPaths: true},
         test: {
           name: 'server',
           include: ['{common,server,dev,benchmarks}/**/*.test.ts'],

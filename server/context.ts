@@ -2,6 +2,7 @@ import type {Platform} from '@hail/common/schemas/devices';
 import type {Mailer} from './accounts/mailer';
 import type {StoreClients} from './billing/storeClient';
 import type {Database} from './database/connection';
+import {createRefreshQueues, type RefreshQueues} from './forecasts/refreshQueue';
 import {createMetrics, type Metrics} from './http/metrics';
 import {BackgroundTasks} from './jobs/backgroundTasks';
 import type {Logger} from './logger';
@@ -25,6 +26,7 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   noaa: NoaaClients;
   weather: WeatherCache;
+  refreshQueues: RefreshQueues;
   metrics: Metrics;
   backgroundTasks: BackgroundTasks;
 }
@@ -36,6 +38,7 @@ export function createServerContext(dependencies: ServerDependencies): ServerCon
     ...dependencies,
     noaa: createNoaaClients(settings, backgroundTasks.stopSignal),
     weather: createWeatherCache(database),
+    refreshQueues: createRefreshQueues(),
     metrics: createMetrics(dependencies),
     backgroundTasks,
   };

@@ -43,13 +43,14 @@ export async function runMaintenanceQuery(text: string, values: string[] = []): 
   }
 }
 
-/** Creates the database that DATABASE_URL names, unless it exists. */
-export async function ensureDevelopmentDatabase(): Promise<void> {
-  const name = decodeURIComponent(parseDatabaseUrl().pathname.slice(1));
+/** Creates the database that DATABASE_URL names, plus `nameSuffix`, unless it exists. Returns its URL. */
+export async function ensureDevelopmentDatabase(nameSuffix = ''): Promise<string> {
+  const name = decodeURIComponent(parseDatabaseUrl().pathname.slice(1)) + nameSuffix;
   const {rowCount} = await runMaintenanceQuery('SELECT FROM pg_database WHERE datname = $1', [name]);
   if (rowCount === 0) {
     await runMaintenanceQuery(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
   }
+  return buildDatabaseUrl(name);
 }
 
 export interface TemporaryDatabase {

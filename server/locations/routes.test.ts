@@ -145,3 +145,12 @@ test('uses only alerts as the risk source in Alaska', async ({server}) => {
 
   expect(await account.addLocation(ANCHORAGE)).toMatchObject({hasHailForecast: false, staleSources: []});
 });
+
+test.for([
+  [NORMAN, 204],
+  [TORONTO, 422],
+])('POST /coverage-check answers %j with %s', async ([position, expected], {server}) => {
+  const account = await server.createAccount();
+
+  expect((await account.sendRequest('POST', '/coverage-check', position)).statusCode).toBe(expected);
+});

@@ -59,6 +59,12 @@ export function registerLocationRoutes(api: Api, context: ServerContext): void {
     return reply.status(204).send();
   });
 
+  // A POST, so that no position appears in the access log of a proxy.
+  api.post('/coverage-check', {schema: {body: positionSchema}}, ({body}, reply) => {
+    assertInsideCoverage(body);
+    return reply.status(204).send();
+  });
+
   api.put('/location-order', {schema: {body: locationOrderSchema}}, async ({session, body}, reply) => {
     await reorderLocations(context.database, session.user.id, body.locationIds);
     return reply.status(204).send();
