@@ -1,4 +1,6 @@
-import type {Position} from '@hail/common/schemas/primitives';
+import {polygonHull} from 'd3-polygon';
+
+import type {Position, Ring} from '@hail/common/schemas/primitives';
 
 // A storm's path is about 100 km long at most, so a flat plane around the storm is accurate enough.
 
@@ -39,4 +41,10 @@ export function rotateVector({x, y}: Vector, radians: number): Vector {
   const cosine = Math.cos(radians);
   const sine = Math.sin(radians);
   return {x: x * cosine - y * sine, y: x * sine + y * cosine};
+}
+
+/** Returns a closed ring. */
+export function computeConvexHull(points: Ring): Ring {
+  const hull = polygonHull(points) ?? points;
+  return [...hull, ...hull.slice(0, 1)];
 }

@@ -1,9 +1,30 @@
-// PLACEHOLDER
-import type {Position} from '@hail/common/schemas/primitives';
+import {MINUTE_MS} from '@hail/common/durations';
+import {HAIL_THRESHOLD_BY_SENSITIVITY} from '@hail/common/schemas/preferences';
+import type {Position, Ring} from '@hail/common/schemas/primitives';
+import {computeBounds} from '../../geometry/area';
+import {createSpatialIndex, type SpatialIndex} from '../../geometry/spatialIndex';
+import {computeSweptArea, findPassage, MAX_LEAD_MINUTES, projectStormPath, type StormPath} from './stormPath';
+import {computeHailProbability, PROJECTION_PARAMETERS} from './stormProbability';
+import type {TrackedStorm} from './stormTracking';
+
+export interface TrackedStormFile {
+  validAt: Date;
+  storms: TrackedStorm[];
+}
+
+export interface SweptArea {
+  path: StormPath;
+  ring: Ring;
+}
 
 export interface StormIndex {
-  /** 60 minutes after the storm file's validTime; null when no file is stored. */
+  /** The times are null when no file is stored. */
+  validAt: Date | null;
   endsAt: Date | null;
+  /** Where each storm gives any hail probability. */
+  threatAreas: SpatialIndex<SweptArea>;
+  /** Where each storm raises the hail risk at the highest sensitivity. */
+  riskAreas: SweptArea[];
 }
 
 export interface StormThreat {
@@ -16,11 +37,60 @@ export interface StormThreat {
   sizeIn: number | null;
 }
 
-export function createStormIndex(_file: null): StormIndex {
-  return {endsAt: null};
+function addLead(validAt: Date, leadMinutes: number): Date {
+  return new Date(validAt.getTime() + leadMinutes * MINUTE_MS);
+}
+
+/** Rounds MESH to the quarter inches of the NWS hail size chart. Returns null when it is unknown or rounds to 0. */
+export function estimateHailSizeIn({meshIn}: TrackedStorm): number | null {
+  const sizeIn = Math.round((meshIn ?? 0) * 4) / 4;
+  return sizeIn > 0 ? sizeIn : null;
+}
+
+function listSweptAreas(paths: StormPath[], minProbability: number): SweptArea[] {
+  return paths.flatMap(path => {
+    const ring = computeSweptArea(path, minProbability);
+    return ring ? [{path, ring}] : [];
+  });
+}
+
+export function createStormIndex(file: TrackedStormFile | null, parameters = PROJECTION_PARAMETERS): StormIndex {
+  const paths = (file?.storms ?? [])
+    .filter(storm => computeHailProbability(storm, 0, parameters) > 0)
+    .map(storm => projectStormPath(storm, parameters));
+  return {
+    validAt: file && file.validAt,
+    endsAt: file && addLead(file.validAt, MAX_LEAD_MINUTES),
+    threatAreas: createSpatialIndex(listSweptAreas(paths, 1), ({ring}) => computeBounds(ring)),
+    riskAreas: listSweptAreas(paths, HAIL_THRESHOLD_BY_SENSITIVITY.high),
+  };
+}
+
+function findThreat(path: StormPath, position: Position, validAt: Date): StormThreat | null {
+  const passage = findPassage(path, position);
+  if (passage === null || passage.departureMinutes < 0 || passage.arrivalMinutes >= MAX_LEAD_MINUTES) {
+    return null;
+  }
+  const leadMinutes = Math.max(0, passage.arrivalMinutes);
+  return {
+    probability: computeHailProbability(path.storm, leadMinutes, path.parameters),
+    arrivalAt: addLead(validAt, leadMinutes),
+    endsAt: addLead(validAt, Math.min(passage.departureMinutes, MAX_LEAD_MINUTES)),
+    sizeIn: estimateHailSizeIn(path.storm),
+  };
 }
 
 /** Returns the threats to `position` that have not ended at `now`, earliest arrival first. */
-export function findStormThreats(_index: StormIndex, _position: Position, _now: Date): StormThreat[] {
-  return [];
+export function findStormThreats({validAt, threatAreas}: StormIndex, position: Position, now: Date): StormThreat[] {
+  if (validAt === null) {
+    return [];
+  }
+  const threats: StormThreat[] = [];
+  for (const {path} of threatAreas.findCandidates(position)) {
+    const threat = findThreat(path, position, validAt);
+    if (threat !== null && threat.probability > 0 && threat.endsAt.getTime() > now.getTime()) {
+      threats.push(threat);
+    }
+  }
+  return threats.sort((a, b) => a.arrivalAt.getTime() - b.arrivalAt.getTime());
 }
