@@ -2,6 +2,8 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {SignInIntent} from 'stores/sessionStore';
+
 export type TabParamList = {
   Home: undefined;
   Alerts: undefined;
@@ -13,7 +15,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
-  SignIn: undefined;
+  SignIn: {intent: SignInIntent};
   Paywall: undefined;
   OwnerVerification: undefined;
   /** The Outlook tab's screen, for visitors. */

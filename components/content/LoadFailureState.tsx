@@ -7,7 +7,7 @@ interface LoadFailureStateProps {
   /** What could not be loaded, as it reads inside a sentence: "your alerts", "the radar". */
   subject: string;
   isOffline: boolean;
-  onRetry: () => void;
+  onRetry: () => unknown;
 }
 
 /** Replaces content that failed to load and has no cached copy. */

@@ -35,6 +35,7 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             role="radio"
+            aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && selectedStyle]}>
