@@ -1,9 +1,5 @@
 import type {Position} from '@hail/common/schemas/primitives';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type {Point} from './types';
 
 /** Returns the equivalent of `lon` from -180 to 180. */
 export function wrapLongitude(lon: number): number {

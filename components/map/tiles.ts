@@ -1,3 +1,5 @@
+import {clamp} from 'react-native-reanimated';
+
 import {RADAR_MAX_ZOOM, RADAR_MIN_ZOOM} from '@hail/common/schemas/radar';
 import {projectPosition} from './mercator';
 import type {MapCamera} from './types';
@@ -6,10 +8,6 @@ export interface Tile {
   x: number;
   y: number;
   z: number;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 /** Returns the level of the radar tiles that a map loads at `cameraZoom`. A 256-point tile is one level deeper. */

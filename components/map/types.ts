@@ -5,6 +5,16 @@ import type {RadarFrame} from '@hail/common/schemas/radar';
 
 export type MapStyle = 'standard' | 'satellite' | 'hybrid';
 
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
 /** Degrees of longitude and latitude; `west` is at most `east`. */
 export interface MapBounds {
   west: number;

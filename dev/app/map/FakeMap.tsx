@@ -3,10 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useDebouncedCallback} from 'use-debounce';
 
-import type {Point} from 'components/map/mercator';
-import type {MapBounds, MapViewProps} from 'components/map/types';
+import type {MapBounds, MapViewProps, Point, Size} from 'components/map/types';
 import {MapCanvas} from './MapCanvas';
-import {fitViewport, getZoom, panViewport, toPosition, zoomViewport, type Size, type Viewport} from './viewport';
+import {fitViewport, getZoom, panViewport, toPosition, zoomViewport, type Viewport} from './viewport';
 import {ZoomButtons} from './ZoomButtons';
 
 const CAMERA_IDLE_DELAY_MS = 200;

@@ -1,15 +1,10 @@
 import type {Position} from '@hail/common/schemas/primitives';
-import {projectPosition, wrapLongitude, type Point} from 'components/map/mercator';
-import type {MapBounds, MapInsets} from 'components/map/types';
+import {projectPosition, wrapLongitude} from 'components/map/mercator';
+import type {MapBounds, MapInsets, Point, Size} from 'components/map/types';
 
 const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MIN_WORLD_SIZE = WORLD_SIZE_AT_ZOOM_0;
 const MAX_WORLD_SIZE = WORLD_SIZE_AT_ZOOM_0 * 2 ** 12;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** The visible rectangle, in points, of a square world that is `worldSize` points wide. */
 export interface Viewport extends Size {

@@ -1,0 +1,109 @@
+import {useState, type ReactElement} from 'react';
+import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+
+import {MAX_GEOCODE_QUERY_LENGTH} from '@hail/common/limits';
+import type {GeocodeResult} from '@hail/common/schemas/locations';
+import {Button} from 'components/content/Button';
+import {Screen} from 'components/core/Screen';
+import {HStack, VStack} from 'components/core/Stack';
+import {useContentPadding} from 'components/core/useScreenInsets';
+import {DiscardChangesDialog} from 'components/form/DiscardChangesDialog';
+import {SearchField} from 'components/form/SearchField';
+import {TextField} from 'components/form/TextField';
+import {useOrientation} from 'hooks/useOrientation';
+import type {SavedLocation} from 'network/edits/applyEdits';
+import {SPACING, useColors} from 'theme';
+import {DeleteLocationButton} from './DeleteLocationButton';
+import {PinMap} from './PinMap';
+import {PinStatus} from './PinStatus';
+import {SearchResults} from './SearchResults';
+import {useLocationForm} from './useLocationForm';
+import {usePinPlacement} from './usePinPlacement';
+
+interface LocationEditorProps {
+  /** Undefined adds a location. */
+  location: SavedLocation | undefined;
+  /** True after `onFinish`, which is called once the location has been saved or deleted. */
+  isFinished: boolean;
+  onFinish: () => void;
+}
+
+export function LocationEditor({location, isFinished, onFinish}: LocationEditorProps): ReactElement {
+  const colors = useColors();
+  const padding = useContentPadding();
+  const isLandscape = useOrientation() === 'landscape';
+  const form = useLocationForm(location, onFinish);
+  const placement = usePinPlacement(location, form.setPosition);
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+
+  function closeSearch(): void {
+    Keyboard.dismiss();
+    setQuery('');
+  }
+
+  function selectSearchResult(result: GeocodeResult): void {
+    closeSearch();
+    placement.moveToSearchResult(result);
+    form.suggestName(result.label);
+  }
+
+  return (
+    <Screen>
+      <VStack flex={1} gap="md" style={padding}>
+        <SearchField
+          label="Town, ZIP code or address"
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_GEOCODE_QUERY_LENGTH}
+          autoCapitalize="words"
+        />
+        <VStack flex={1}>
+          <VStack flex={1} gap="md" aria-hidden={isSearching} style={isLandscape && styles.row}>
+            <PinMap position={form.position} placement={placement} />
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={isLandscape ? styles.formBesideMap : styles.formUnderMap}
+              contentContainerStyle={styles.formContent}>
+              <PinStatus hasPosition={form.position !== null} placement={placement} errorMessage={form.errorMessage} />
+              <TextField
+                control={form.control}
+                name="name"
+                label="Name"
+                placeholder="Home, Work, Mom’s house"
+                autoCapitalize="words"
+                returnKeyType="done"
+              />
+              <HStack wrap gap="sm" align="stretch">
+                {location && <DeleteLocationButton location={location} onDeleted={onFinish} />}
+                <Button
+                  label="Save"
+                  isBusy={form.isSaving || isFinished}
+                  style={styles.saveButton}
+                  onPress={form.submit}
+                />
+              </HStack>
+            </ScrollView>
+          </VStack>
+          {isSearching && (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={[StyleSheet.absoluteFill, {backgroundColor: colors.background}]}>
+              <SearchResults query={query} onSelect={selectSearchResult} onCancel={closeSearch} />
+            </ScrollView>
+          )}
+        </VStack>
+      </VStack>
+      <DiscardChangesDialog hasChanges={form.isDirty && !isFinished} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  formBesideMap: {flex: 1},
+  formUnderMap: {flexGrow: 0},
+  formContent: {gap: SPACING.md},
+  saveButton: {flexGrow: 1},
+});

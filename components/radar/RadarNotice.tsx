@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+
+import {Notice} from 'components/content/Notice';
+
+interface RadarNoticeProps {
+  isFrameMissing: boolean;
+  isRadarDelayed: boolean;
+  isStormTrackingDelayed: boolean;
+}
+
+/** Names the most serious reason why an empty map might not mean clear weather. */
+export function RadarNotice({
+  isFrameMissing,
+  isRadarDelayed,
+  isStormTrackingDelayed,
+}: RadarNoticeProps): ReactElement | null {
+  if (isFrameMissing) {
+    return (
+      <Notice tone="warning" title="No radar image for this time" message="An empty map doesn’t mean clear skies." />
+    );
+  }
+  if (isRadarDelayed) {
+    return (
+      <Notice tone="warning" icon="time" title="Radar is delayed" message="Storms may have moved or formed since." />
+    );
+  }
+  if (isStormTrackingDelayed) {
+    return <Notice tone="warning" icon="time" title="Hail tracking is delayed" message="Storm paths may be missing." />;
+  }
+  return null;
+}
