@@ -5,11 +5,12 @@ import {UnreachableError} from './errors';
 export class SyncTask {
   private currentRun = Promise.resolve();
   private nextRun: Promise<void> | undefined;
-  private hasFailed = false;
+  private retryAtMs = Infinity;
 
   constructor(
     private readonly name: string,
     private readonly performWork: () => Promise<void>,
+    private readonly minRetryDelayMs = 0,
   ) {}
 
   /** Resolves after a run that starts after this call, whether or not that run succeeds. */
@@ -22,18 +23,19 @@ export class SyncTask {
     return this.nextRun;
   }
 
-  retryIfFailed(): void {
-    if (this.hasFailed) {
+  /** Runs again if the last run failed at least `minRetryDelayMs` ago. */
+  retryIfDue(): void {
+    if (Date.now() >= this.retryAtMs) {
       void this.run();
     }
   }
 
   private async attemptWork(): Promise<void> {
-    this.hasFailed = false;
+    this.retryAtMs = Infinity;
     try {
       await this.performWork();
     } catch (error) {
-      this.hasFailed = true;
+      this.retryAtMs = Date.now() + this.minRetryDelayMs;
       if (!(error instanceof UnreachableError)) {
         logger.warn(`${this.name} failed:`, error);
       }

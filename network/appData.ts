@@ -9,7 +9,7 @@ import {createApiClient, type SendRequest} from './apiClient';
 import {replayEdits} from './edits/replayEdits';
 import {registerDevice} from './notifications';
 import {createPersistedCache, type PersistedCache} from './persistedCache';
-import {submitUnfinishedPurchases} from './purchases';
+import {PURCHASE_RETRY_DELAY_MS, submitUnfinishedPurchases} from './purchases';
 import {createQueryClient} from './queryClient';
 import {handleAccessRefusal, revokeSignedOutTokens} from './session';
 import {SyncTask} from './SyncTask';
@@ -63,7 +63,11 @@ export async function openAppData(services: Services): Promise<AppData> {
       replayEdits: new SyncTask('Edit replay', () => replayEdits(appData)),
       revokeTokens: new SyncTask('Token revocation', () => revokeSignedOutTokens(appData)),
       registerDevice: new SyncTask('Device registration', () => registerDevice(appData)),
-      submitPurchases: new SyncTask('Purchase submission', () => submitUnfinishedPurchases(appData)),
+      submitPurchases: new SyncTask(
+        'Purchase submission',
+        () => submitUnfinishedPurchases(appData),
+        PURCHASE_RETRY_DELAY_MS,
+      ),
     },
     stopController: new AbortController(),
   };

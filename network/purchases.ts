@@ -1,40 +1,51 @@
+import {SECOND_MS} from '@hail/common/durations';
 import {userSchema} from '@hail/common/schemas/accounts';
 import type {PlanId, PurchaseRequest} from '@hail/common/schemas/billing';
 import type {PurchaseResult, StorePurchase} from 'services/types';
 import {logFailure} from 'utils/logger';
 import type {AppData} from './appData';
-import {hasErrorCode, UnconfirmedPurchaseError, type RefusalError} from './errors';
+import {hasErrorCode, UnconfirmedPurchaseError} from './errors';
 import {requireSession, saveUserChange} from './session';
 
 export type RestoreOutcome = 'restored' | 'nothingToRestore';
 
-/** True for the server's verdict on a purchase; false for a failure that a retry can overcome. */
-function isPurchaseRefusal(error: unknown): error is RefusalError {
-  return hasErrorCode(error, 'invalid_purchase', 'purchase_belongs_to_another_account');
-}
+/** Keeps the retries, and a user's attempts to restore, within the server's limit of 60 submissions an hour. */
+export const PURCHASE_RETRY_DELAY_MS = 75 * SECOND_MS;
 
 function isEntitled(appData: AppData): boolean {
   return requireSession(appData).user.entitlement !== 'none';
 }
 
-/** A refused purchase blocks no other. Returns the last refusal, if any. */
-async function submitPurchases(appData: AppData, purchases: StorePurchase[]): Promise<RefusalError | undefined> {
-  let refusal: RefusalError | undefined;
-  for (const purchase of purchases) {
-    const {token} = requireSession(appData);
-    const body: PurchaseRequest = {store: purchase.store, purchaseToken: purchase.purchaseToken};
-    try {
-      const user = await appData.sendRequest({method: 'POST', path: '/billing/purchases', body, schema: userSchema});
-      await saveUserChange(appData, token, user);
-      logFailure('Finishing the purchase', appData.services.billing.finishPurchase(purchase));
-    } catch (error) {
-      if (!isPurchaseRefusal(error)) {
-        throw error;
-      }
-      refusal = error;
+/** `invalid_purchase` is not final, because the store's API can lag behind the phone. */
+function isFinalRefusal(error: unknown): boolean {
+  return hasErrorCode(error, 'purchase_belongs_to_another_account');
+}
+
+async function submitPurchase(appData: AppData, purchase: StorePurchase): Promise<void> {
+  const {token} = requireSession(appData);
+  const body: PurchaseRequest = {store: purchase.store, purchaseToken: purchase.purchaseToken};
+  const finishPurchase = (): void => logFailure('finishPurchase', appData.services.billing.finishPurchase(purchase));
+  try {
+    const user = await appData.sendRequest({method: 'POST', path: '/billing/purchases', body, schema: userSchema});
+    finishPurchase();
+    await saveUserChange(appData, token, user);
+  } catch (error) {
+    if (isFinalRefusal(error)) {
+      finishPurchase();
     }
+    throw error;
   }
-  return refusal;
+}
+
+/** Submits every purchase, and then rejects with the first error, if any. */
+async function submitPurchases(appData: AppData, purchases: StorePurchase[]): Promise<void> {
+  const errors: unknown[] = [];
+  for (const purchase of purchases) {
+    await submitPurchase(appData, purchase).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
 }
 
 export async function purchasePlan(appData: AppData, planId: PlanId): Promise<PurchaseResult['status']> {
@@ -42,25 +53,27 @@ export async function purchasePlan(appData: AppData, planId: PlanId): Promise<Pu
   if (result.status !== 'purchased') {
     return result.status;
   }
-  const refusal = await submitPurchases(appData, [result.purchase]).catch((cause: unknown) => {
+  try {
+    await submitPurchase(appData, result.purchase);
+  } catch (cause) {
+    if (isFinalRefusal(cause)) {
+      throw cause;
+    }
     void appData.tasks.submitPurchases.run();
     throw new UnconfirmedPurchaseError(`The purchase of plan ${planId} is not confirmed`, {cause});
-  });
-  if (refusal !== undefined) {
-    throw refusal;
   }
   return isEntitled(appData) ? 'purchased' : 'pending';
 }
 
 export async function restorePurchases(appData: AppData): Promise<RestoreOutcome> {
-  const refusal = await submitPurchases(appData, await appData.services.billing.restore());
-  if (isEntitled(appData)) {
-    return 'restored';
+  try {
+    await submitPurchases(appData, await appData.services.billing.restore());
+  } catch (error) {
+    if (!isEntitled(appData)) {
+      throw error;
+    }
   }
-  if (refusal !== undefined) {
-    throw refusal;
-  }
-  return 'nothingToRestore';
+  return isEntitled(appData) ? 'restored' : 'nothingToRestore';
 }
 
 /** The store keeps a purchase unfinished until our server has it, so the app needs no queue of its own. */

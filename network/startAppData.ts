@@ -56,7 +56,7 @@ export function startAppData(appData: AppData): () => void {
   const subscriptions = [appData.cache.startSaving(), ...subscribeToStores(appData), ...subscribeToServices(appData)];
   const timer = setInterval(() => {
     appData.runtimeStore.setState({now: new Date()});
-    Object.values(appData.tasks).forEach(task => task.retryIfFailed());
+    Object.values(appData.tasks).forEach(task => task.retryIfDue());
   }, RETRY_INTERVAL_MS);
   runTasks(appData);
 

@@ -34,7 +34,7 @@ export interface PushService {
   requestPermission(): Promise<void>;
   /** Can stay pending for as long as the phone is offline. */
   requestToken(): Promise<PushToken>;
-  /** Stops remote notifications until the next `requestToken`. */
+  /** Removes the displayed notifications, and stops new ones until the next `requestToken`. */
   unregister(): Promise<void>;
   onTokenChange(listener: () => void): Unsubscribe;
   /** Reports the pushes that arrive while the app is in the foreground. */
