@@ -1,0 +1,67 @@
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import axios from 'axios';
+import type {ReactElement} from 'react';
+
+function useControlRequest(path: string): UseMutationResult<unknown, Error, object> {
+  return useMutation({mutationFn: (body: object) => axios.post(path, body)});
+}
+
+interface RequestButtonProps {
+  label: string;
+  path: string;
+  body?: object;
+  isSelected?: boolean;
+}
+
+/** Posts `body` to the control route at `path`. */
+export function RequestButton({label, path, body = {}, isSelected}: RequestButtonProps): ReactElement {
+  const {mutate, isPending} = useControlRequest(path);
+  return (
+    <button aria-pressed={isSelected} disabled={isPending} onClick={() => mutate(body)}>
+      {label}
+    </button>
+  );
+}
+
+interface RequestCheckboxProps<Name extends string> {
+  label: string;
+  path: string;
+  name: Name;
+  values: Record<NoInfer<Name>, boolean>;
+}
+
+/** Shows `values[name]`, and posts its new value to the control route at `path`. */
+export function RequestCheckbox<Name extends string>({
+  label,
+  path,
+  name,
+  values,
+}: RequestCheckboxProps<Name>): ReactElement {
+  const {mutate, isPending} = useControlRequest(path);
+  return (
+    <label className="row">
+      <input
+        type="checkbox"
+        checked={values[name]}
+        disabled={isPending}
+        onChange={event => mutate({[name]: event.target.checked})}
+      />
+      {label}
+    </label>
+  );
+}
+
+/** Opens `url` in the app, as a phone does with a verified app link. */
+export function AppLink({url}: {url: string}): ReactElement {
+  const {mutate} = useControlRequest('/dev/device/events');
+  return (
+    <a
+      href={url}
+      onClick={event => {
+        event.preventDefault();
+        mutate({type: 'link', url});
+      }}>
+      {url}
+    </a>
+  );
+}
