@@ -1,6 +1,14 @@
+import type {NotNull} from 'kysely';
+
+import type {Position} from '@hail/common/schemas/primitives';
 import type {ServerContext} from '../context';
+import type {Database} from '../database/connection';
 import type {LocationRow} from '../locations/tables';
 import {fetchPoint} from '../noaa/point';
+
+export interface GriddedPosition extends Position {
+  gridpointId: string;
+}
 
 /**
  * Stores the NWS /points answer for a saved position: zoneKeys, timeZone and gridpointId. Requests no evaluation.
@@ -17,4 +25,21 @@ export async function lookUpPoint(
     // The pin can move during the request.
     .where(builder => builder.and({id, lat, lon}))
     .execute();
+}
+
+/** Returns undefined when the location is deleted, has not been looked up, or has no forecast grid. */
+export function findGriddedPosition(database: Database, locationId: string): Promise<GriddedPosition | undefined> {
+  return database
+    .selectFrom('locations')
+    .select(['lat', 'lon', 'gridpointId'])
+    .where('id', '=', locationId)
+    .where('gridpointId', 'is not', null)
+    .$narrowType<{gridpointId: NotNull}>()
+    .executeTakeFirst();
+}
+
+export function hasGridpoint<Location extends Pick<LocationRow, 'gridpointId'>>(
+  location: Location,
+): location is Location & {gridpointId: string} {
+  return location.gridpointId !== null;
 }
