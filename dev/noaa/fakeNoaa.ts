@@ -1,3 +1,5 @@
+import {EventEmitter} from 'node:events';
+
 import Fastify from 'fastify';
 
 import {FakeAlertFeed} from './FakeAlertFeed';
@@ -23,6 +25,8 @@ export interface FakeNoaa {
   overrides: Map<string, ResponseOverride>;
   /** The path and query of each request, oldest first. */
   requestedUrls: string[];
+  /** Emits `request` before the request is answered. */
+  events: EventEmitter<{request: [url: string]}>;
   close: () => Promise<void>;
 }
 
@@ -30,8 +34,10 @@ export async function startFakeNoaa(getNow: () => Date): Promise<FakeNoaa> {
   const app = Fastify({forceCloseConnections: true});
   const overrides = new Map<string, ResponseOverride>();
   const requestedUrls: string[] = [];
+  const events: FakeNoaa['events'] = new EventEmitter();
   app.addHook('onRequest', (request, reply, done) => {
     requestedUrls.push(request.url);
+    events.emit('request', request.url);
     const override = [...overrides].find(([prefix]) => request.url.startsWith(prefix))?.[1];
     if (override === undefined) {
       done();
@@ -55,5 +61,5 @@ export async function startFakeNoaa(getNow: () => Date): Promise<FakeNoaa> {
 
   const url = await app.listen({host: '127.0.0.1', port: 0});
   const environment = {NWS_BASE_URL: url, SPC_BASE_URL: url, PROBSEVERE_BASE_URL: url, RADAR_BASE_URL: url};
-  return {...services, url, environment, overrides, requestedUrls, close: () => app.close()};
+  return {...services, url, environment, overrides, requestedUrls, events, close: () => app.close()};
 }
