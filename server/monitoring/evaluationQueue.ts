@@ -1,4 +1,3 @@
-import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {formatBox, type Bounds} from '../geometry/area';
 import {PRIORITY, type Priority} from '../notifications/priority';
@@ -32,7 +31,7 @@ export function requestAreaEvaluation(
 }
 
 /** Queues the evaluation of every location, unless the previous cycle is still in the queue. */
-export async function startRiskCycle({database}: ServerContext): Promise<void> {
+export async function startRiskCycle({database}: {database: Database}): Promise<void> {
   const unfinishedBatch = await database
     .selectFrom('pendingEvaluations')
     .select('id')
