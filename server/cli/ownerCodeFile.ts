@@ -7,6 +7,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 100;
 /** A spreadsheet saves a long number as 1.23457E+11, which loses its last digits. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\s*\d([.,]\d+)?E\+\d+\s*$/i;
+/** These labels have the form of a serial and would become codes that anyone can guess. */
+const ROW_LABEL_PATTERN = /^\s*((sub|grand)\W*total|serial\W*(number|no))\s*$/i;
 
 const COLUMNS = {
   serial: {name: 'serial', titlePattern: /^serial(number|no)?$/, format: '8 to 16 letters or digits'},
@@ -56,6 +58,9 @@ function findCellProblem(field: keyof OwnerCode, cell: string): string | undefin
   const {name, format} = COLUMNS[field];
   if (SCIENTIFIC_NOTATION_PATTERN.test(cell)) {
     return `${name} is a rounded number (${cell}); format the column as text and save the file again`;
+  }
+  if (ROW_LABEL_PATTERN.test(cell)) {
+    return `${name} is a label (${cell}); delete the row`;
   }
   if (!ownerClaimRequestSchema.shape[field].safeParse(cell).success) {
     return `${name} is ${cell.trim() === '' ? 'empty' : 'invalid'}; expected ${format}`;

@@ -23,7 +23,7 @@ export function getClientNetwork(ip: string): string {
     return 'invalid';
   }
   const address = ipaddr.process(ip);
-  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+  return (address.kind() === 'ipv6' ? ipaddr.IPv6.networkAddressFromCIDR(`${ip}/64`) : address).toString();
 }
 
 function hashCounterKey({name, subject}: RateLimit): Buffer {
