@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {DAY_MS} from '@hail/common/durations';
 import type {DailyForecast} from '@hail/common/schemas/forecasts';
 import {areaGeometrySchema, type AreaGeometry} from '@hail/common/schemas/primitives';
+import {createArea} from '../geometry/area';
 import {instantSchema} from './alertMessage';
 
 export interface OutlookArea {
@@ -39,6 +40,11 @@ const featureSchema = z.object({
 });
 const outlookSchema = z.object({features: z.tuple([featureSchema], featureSchema)});
 const emptyGeometrySchema = z.object({geometries: z.tuple([])});
+// A stray vertex would stretch an area over locations that SPC did not include.
+const outlookGeometrySchema = areaGeometrySchema.refine(geometry => {
+  const [west, south, east, north] = createArea(geometry).bbox;
+  return west >= -180 && east <= -50 && south >= 5 && north <= 85;
+}, 'Expected an area in North America');
 
 /** The probability is in LABEL, not in DN: an intensity area (CIG1, SIGN) has a DN that is no probability. */
 function parseAreas({geometry, properties: {LABEL}}: z.infer<typeof featureSchema>): OutlookArea[] {
@@ -48,7 +54,7 @@ function parseAreas({geometry, properties: {LABEL}}: z.infer<typeof featureSchem
   if (!/^0\.\d\d?$/.test(LABEL)) {
     throw new Error(`Outlook LABEL "${LABEL}" is unknown; expected a probability such as 0.15`);
   }
-  return [{probability: Math.round(Number(LABEL) * 100), geometry: areaGeometrySchema.parse(geometry)}];
+  return [{probability: Math.round(Number(LABEL) * 100), geometry: outlookGeometrySchema.parse(geometry)}];
 }
 
 /**
