@@ -1,3 +1,5 @@
+import {isDeepStrictEqual} from 'node:util';
+
 import {polygonArea} from 'd3-polygon';
 import {z} from 'zod';
 
@@ -32,9 +34,13 @@ export function parseProbSevereTime(text: string): Date {
   return new Date(`${year}-${month}-${day}T${hour}:${minute}:${second}Z`);
 }
 
-/** ProbSevere writes every number as a string. */
-function createDecimalSchema(min: number, max: number): z.ZodType<number> {
+/** Accepts a number written as a string, which is how ProbSevere writes all of them. */
+export function createDecimalSchema(min: number, max: number): z.ZodType<number> {
   return z.string().trim().min(1).transform(Number).pipe(z.number().min(min).max(max));
+}
+
+function closeRing(ring: Ring): Ring {
+  return isDeepStrictEqual(ring[0], ring.at(-1)) ? ring : [...ring, ...ring.slice(0, 1)];
 }
 
 const timeSchema = z.string().transform(parseProbSevereTime).pipe(z.date());
@@ -45,6 +51,7 @@ const vertexSchema = z.tuple([z.number().min(-130).max(-60), z.number().min(20).
 const outlineSchema = z
   .array(vertexSchema)
   .min(4)
+  .transform(closeRing)
   .refine(ring => Math.abs(polygonArea(ring)) >= MIN_OUTLINE_SQUARE_DEGREES);
 const speedSchema = createDecimalSchema(-60, 60).nullable().catch(null);
 

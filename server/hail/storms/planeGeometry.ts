@@ -43,6 +43,10 @@ export function rotateVector({x, y}: Vector, radians: number): Vector {
   return {x: x * cosine - y * sine, y: x * sine + y * cosine};
 }
 
+export function lengthenVector({x, y}: Vector, addedLength: number): Vector {
+  return rotateVector({x: Math.hypot(x, y) + addedLength, y: 0}, Math.atan2(y, x));
+}
+
 /** Returns a closed ring. */
 export function computeConvexHull(points: Ring): Ring {
   const hull = polygonHull(points) ?? points;

@@ -1,7 +1,6 @@
 import {MINUTE_MS, SECOND_MS} from '@hail/common/durations';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/connection';
-import {computeBounds} from '../../geometry/area';
 import {requestAreaEvaluation} from '../../monitoring/evaluationQueue';
 import {fetchProbSevereDirectory, fetchProbSevereFile, type DirectoryEntry} from '../../noaa/probSevereDirectory';
 import type {ProbSevereFile} from '../../noaa/probSevereFile';
@@ -47,9 +46,7 @@ async function applyFiles(
     lastSuccessAt: isStale(validAt, now) ? undefined : now,
   });
 
-  const bounds = [current, previous].flatMap(file =>
-    createStormIndex(file).riskAreas.map(({ring}) => computeBounds(ring)),
-  );
+  const bounds = [current, previous].flatMap(file => createStormIndex(file).riskAreas.map(area => area.bounds));
   if (bounds.length > 0) {
     await requestAreaEvaluation(transaction, {bounds}, PRIORITY.immediate);
   }

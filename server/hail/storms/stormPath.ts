@@ -4,8 +4,8 @@ import type {Position, Ring} from '@hail/common/schemas/primitives';
 import {
   computeConvexHull,
   computeOffsetKm,
+  lengthenVector,
   rotateVector,
-  scaleVector,
   translatePosition,
   type Vector,
 } from './planeGeometry';
@@ -17,7 +17,7 @@ export const MAX_LEAD_MINUTES = 60;
 /** Keeps passage times finite for a stationary storm. */
 const MIN_KM_PER_MINUTE = 0.001;
 
-/** A storm's footprint (its convex hull plus a margin), moving in a straight line at a constant speed. */
+/** A storm's footprint (its outline plus a margin), moving in a straight line at a constant speed. */
 export interface StormPath {
   storm: TrackedStorm;
   parameters: ProjectionParameters;
@@ -37,9 +37,9 @@ interface Passage {
 export function projectStormPath(storm: TrackedStorm, parameters: ProjectionParameters): StormPath {
   const velocity = estimateVelocityKmPerMinute(storm);
   const headingRadians = Math.atan2(velocity.y, velocity.x);
-  const footprint = computeConvexHull(storm.outline)
+  const footprint = storm.outline
     .map(([lon, lat]) => rotateVector(computeOffsetKm(storm.center, {lat, lon}), -headingRadians))
-    .map(vertex => scaleVector(vertex, 1 + parameters.marginKm / Math.hypot(vertex.x, vertex.y)));
+    .map(vertex => lengthenVector(vertex, parameters.marginKm));
   return {
     storm,
     parameters,
@@ -52,7 +52,7 @@ export function projectStormPath(storm: TrackedStorm, parameters: ProjectionPara
 /** Returns null when the footprint passes to one side of `position`. */
 export function findPassage(path: StormPath, position: Position): Passage | null {
   const {x, y} = rotateVector(computeOffsetKm(path.storm.center, position), -path.headingRadians);
-  // The part of the footprint that passes over the position is its chord at the same y.
+  // The part of the footprint that passes over the position is its chord at the same y, from the first edge to the last.
   const chordEnds = path.footprintEdges
     .filter(([start, end]) => start.y > y !== end.y > y)
     .map(([start, end]) => start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x));

@@ -13,8 +13,8 @@ export interface ProjectionParameters {
 }
 
 export const PROJECTION_PARAMETERS: ProjectionParameters = {
-  marginKm: 1,
-  zeroConfidenceLeadMinutes: 120,
+  marginKm: 2,
+  zeroConfidenceLeadMinutes: 90,
   meshDecayInPerMinute: 0.015,
   minMeshIn: 0.4,
 };

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@hail/common/durations';
 import {HAIL_THRESHOLD_BY_SENSITIVITY} from '@hail/common/schemas/preferences';
 import type {Position, Ring} from '@hail/common/schemas/primitives';
-import {computeBounds} from '../../geometry/area';
+import {computeBounds, type Bounds} from '../../geometry/area';
 import {createSpatialIndex, type SpatialIndex} from '../../geometry/spatialIndex';
 import {computeSweptArea, findPassage, MAX_LEAD_MINUTES, projectStormPath, type StormPath} from './stormPath';
 import {computeHailProbability, PROJECTION_PARAMETERS} from './stormProbability';
@@ -15,6 +15,7 @@ export interface TrackedStormFile {
 export interface SweptArea {
   path: StormPath;
   ring: Ring;
+  bounds: Bounds;
 }
 
 export interface StormIndex {
@@ -50,7 +51,7 @@ export function estimateHailSizeIn({meshIn}: TrackedStorm): number | null {
 function listSweptAreas(paths: StormPath[], minProbability: number): SweptArea[] {
   return paths.flatMap(path => {
     const ring = computeSweptArea(path, minProbability);
-    return ring ? [{path, ring}] : [];
+    return ring ? [{path, ring, bounds: computeBounds(ring)}] : [];
   });
 }
 
@@ -61,7 +62,7 @@ export function createStormIndex(file: TrackedStormFile | null, parameters = PRO
   return {
     validAt: file && file.validAt,
     endsAt: file && addLead(file.validAt, MAX_LEAD_MINUTES),
-    threatAreas: createSpatialIndex(listSweptAreas(paths, 1), ({ring}) => computeBounds(ring)),
+    threatAreas: createSpatialIndex(listSweptAreas(paths, 1), area => area.bounds),
     riskAreas: listSweptAreas(paths, HAIL_THRESHOLD_BY_SENSITIVITY.high),
   };
 }
