@@ -1,5 +1,5 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
 
 import {AppDataContext} from 'hooks/useAppData';
 import type {Services} from 'services/types';
@@ -20,7 +20,8 @@ export function AppDataProvider({services, children}: AppDataProviderProps): Rea
   useEffect(() => {
     openAppData(services).then(setAppData, setOpenError);
   }, [services]);
-  useEffect(() => appData && startAppData(appData), [appData]);
+  // A layout effect runs before the effects in which the children start their first requests.
+  useLayoutEffect(() => appData && startAppData(appData), [appData]);
 
   if (openError !== undefined) {
     throw openError;

@@ -51,14 +51,14 @@ function deserialize(text: string): PersistedClient {
 export function createPersistedCache(queryClient: QueryClient, storage: KeyValueStorage): PersistedCache {
   const persisterOptions = {storage, key: CACHE_STORAGE_KEY, deserialize};
   const persister = createAsyncStoragePersister(persisterOptions);
-  const immediatePersister = createAsyncStoragePersister({...persisterOptions, throttleTime: 0});
   const saveOptions = {queryClient, dehydrateOptions: {shouldDehydrateQuery}};
   return {
     restore: () =>
       persistQueryClientRestore({queryClient, persister, maxAge: Infinity}).catch(() =>
         logger.warn('The query cache is unreadable and was dropped'),
       ),
-    saveNow: () => persistQueryClientSave({...saveOptions, persister: immediatePersister}),
+    // A new persister has no earlier write to throttle against.
+    saveNow: () => persistQueryClientSave({...saveOptions, persister: createAsyncStoragePersister(persisterOptions)}),
     startSaving: () => persistQueryClientSubscribe({...saveOptions, persister}),
   };
 }
