@@ -32,12 +32,13 @@ export class Http2Connection {
 
   constructor(origin: string) {
     // APNs allows one stream until it has seen a valid token. Node queues the requests beyond the server's limit.
-    this.session = connect(origin, {peerMaxConcurrentStreams: 1, signal: this.socketController.signal});
+    const options = {peerMaxConcurrentStreams: 1, signal: this.socketController.signal};
+    this.session = connect(origin, options);
     // Each request has a timer that keeps the process alive; an idle connection must not.
     this.session.unref();
     // A session error is also emitted on each of its streams, where it is reported.
     this.session.on('error', () => {});
-    this.session.on('goaway', (_errorCode, lastStreamId) => (this.lastProcessedStreamId = lastStreamId));
+    this.session.on('goaway', (_errorCode, lastStreamId: number) => (this.lastProcessedStreamId = lastStreamId));
     const pingTimer = setInterval(() => this.sendPing(), PING_INTERVAL_MS).unref();
     this.session.on('close', () => clearInterval(pingTimer));
   }
