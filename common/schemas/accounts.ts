@@ -56,7 +56,7 @@ export const userSchema = userSettingsSchema.extend({
   email: z.string(),
   /** `none` once a subscription has lapsed; `entitlementExpiresAt` then keeps the time of the lapse. */
   entitlement: entitlementSchema,
-  /** The time at which access ends unless the store confirms a renewal. It is later than `subscription.periodEndsAt`. */
+  /** The end of access unless the store confirms a renewal; later than `subscription.periodEndsAt`. */
   entitlementExpiresAt: timestampSchema.nullable(),
   /** The active store subscription, which an owner can have too. */
   subscription: subscriptionSchema.optional(),

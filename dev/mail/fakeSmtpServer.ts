@@ -5,7 +5,7 @@ import {buffer} from 'node:stream/consumers';
 import PostalMime, {type Email} from 'postal-mime';
 import {SMTPServer} from 'smtp-server';
 
-export interface ReceivedMail extends Pick<Email, 'from' | 'subject' | 'text' | 'html'> {
+interface ReceivedMail extends Pick<Email, 'from' | 'subject' | 'text' | 'html'> {
   /** The envelope's recipients, separated by commas. */
   to: string;
 }

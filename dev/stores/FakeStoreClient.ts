@@ -6,7 +6,7 @@ import {DAY_MS} from '@hail/common/durations';
 import type {PlanId} from '@hail/common/schemas/billing';
 import type {StoreClient, StoreSubscription} from '@hail/server/billing/storeClient';
 
-export const PERIOD_MS_BY_PLAN: Record<PlanId, number> = {monthly: 30 * DAY_MS, yearly: 365 * DAY_MS};
+const PERIOD_MS_BY_PLAN: Record<PlanId, number> = {monthly: 30 * DAY_MS, yearly: 365 * DAY_MS};
 
 /** An in-memory store. It sends no notifications: the server learns of a change when it next asks. */
 export class FakeStoreClient implements StoreClient {

@@ -8,7 +8,7 @@ export interface Session {
   user: Pick<UserRow, 'id' | 'entitlement' | 'entitlementExpiresAt' | 'units' | 'hailSensitivity'>;
 }
 
-/** Returns the session token; only its hash is stored. A session has no expiry, which would silently stop its pushes. */
+/** Returns the session token; only its hash is stored. It never expires, since that would silently stop pushes. */
 export async function createSession(database: Database, userId: string, now: Date): Promise<string> {
   const token = generateToken();
   await database

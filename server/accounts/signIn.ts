@@ -33,7 +33,9 @@ export function redeemSignInToken({database, getNow}: ServerContext, token: stri
       .insertInto('users')
       .values({...DEFAULT_ALERT_PREFERENCES, email, units, createdAt: now})
       // Unlike DO NOTHING, this update returns the existing row.
-      .onConflict(conflict => conflict.column('email').doUpdateSet(({ref}) => ({createdAt: ref('users.createdAt')})))
+      .onConflict(conflict =>
+        conflict.column('email').doUpdateSet(builder => ({createdAt: builder.ref('users.createdAt')})),
+      )
       .returning('id')
       .executeTakeFirstOrThrow();
     return createSession(transaction, user.id, now);

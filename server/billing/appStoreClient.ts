@@ -21,7 +21,10 @@ export const appStoreEnvironmentSchema = z.object({
 });
 type AppStoreSettings = z.infer<typeof appStoreEnvironmentSchema>;
 
-/** InvalidTransactionId, OriginalTransactionIdNotFound and TransactionIdNotFound. Apple's other 404s are temporary or ours to fix. */
+/**
+ * InvalidTransactionId, OriginalTransactionIdNotFound and TransactionIdNotFound. Apple's other 404 codes are
+ * retryable or concern our configuration.
+ */
 const unknownTransactionSchema = z.object({errorCode: z.literal([4000006, 4040005, 4040010])});
 
 function signBearerToken(settings: AppStoreSettings): Promise<string> {

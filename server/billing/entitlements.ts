@@ -10,7 +10,7 @@ import type {SubscriptionRow} from './tables';
  * The time for which an entitlement outlasts its subscription's period while the store has not answered. The store's
  * answer, normally within a minute of the period's end, renews or ends it; a renewal thus leaves no gap in monitoring.
  */
-export const VERIFICATION_MARGIN_MS = 3 * DAY_MS;
+const VERIFICATION_MARGIN_MS = 3 * DAY_MS;
 
 /** Returns the subscription that entitles the user for the longest time. */
 export function findActiveSubscription(
@@ -51,7 +51,7 @@ async function recordLapse(transaction: Database, userId: string, now: Date): Pr
     .execute();
 }
 
-/** Derives the entitlement of a user who is not an owner from their subscriptions. `transaction` must hold `lockUsers`. */
+/** Derives a non-owner's entitlement from their subscriptions. `transaction` must hold `lockUsers`. */
 export async function updateEntitlement(transaction: Database, userId: string, now: Date): Promise<void> {
   const user = await transaction
     .selectFrom('users')

@@ -8,7 +8,7 @@ import type {StoreSubscription} from './storeClient';
 import {computeSubscriptionState} from './subscriptionRules';
 
 /** A store's answer to a request that started at `checkedAt`. */
-export interface CheckedSubscription extends StoreSubscription {
+interface CheckedSubscription extends StoreSubscription {
   store: Store;
   checkedAt: Date;
 }
