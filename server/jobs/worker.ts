@@ -13,15 +13,14 @@ export interface QueueWorker {
 const IDLE_CHECK_INTERVAL_MS = 40;
 
 /**
- * Returns one second after the database has answered. In that second, batches that were sent during an outage record
+ * Returns two seconds after the database has answered. In that time, batches that were sent during an outage record
  * their results, so that their expired leases are not claimed and sent again.
  */
-async function waitForDatabase({database, backgroundTasks}: ServerContext): Promise<void> {
-  let isReachable = false;
-  while (!isReachable && !backgroundTasks.stopSignal.aborted) {
-    isReachable = await isDatabaseReachable(database);
-    await backgroundTasks.sleep(SECOND_MS);
+export async function waitForDatabaseRecovery({database, backgroundTasks}: ServerContext): Promise<void> {
+  while (!backgroundTasks.stopSignal.aborted && !(await isDatabaseReachable(database))) {
+    await backgroundTasks.sleep(SECOND_MS / 2);
   }
+  await backgroundTasks.sleep(2 * SECOND_MS);
 }
 
 /** Runs one of the `worker.concurrency` loops of a queue until the process shuts down. */
@@ -36,7 +35,7 @@ export async function runWorkerLoop(context: ServerContext, worker: QueueWorker)
     } catch (error) {
       metrics.jobFailureCount.inc({job: worker.name});
       logger.error({err: error, job: worker.name}, 'Queue worker failed');
-      await waitForDatabase(context);
+      await waitForDatabaseRecovery(context);
     }
   }
 }

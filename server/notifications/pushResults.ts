@@ -66,12 +66,12 @@ function getRetryDelayMs({push, result}: PushAttempt): number | null {
 async function completePushes(transaction: Database, attempts: PushAttempt[], now: Date): Promise<void> {
   for (const [isSent, group] of groupBy(attempts, ({result}) => result.status === 'sent')) {
     const pushes = group.map(attempt => attempt.push);
+    await deletePendingPushes(transaction, pushes);
     await transaction
       .updateTable('deliveries')
       .set(isSent ? {status: 'sent', sentAt: now} : {status: 'failed'})
       .where(matchDeliveries(pushes))
       .execute();
-    await deletePendingPushes(transaction, pushes);
   }
 }
 

@@ -5,12 +5,12 @@ import pRetry from 'p-retry';
 import {MINUTE_MS} from '@hail/common/durations';
 import type {ServerContext} from '../context';
 import {groupBy} from '../groupBy';
+import {waitForDatabaseRecovery} from '../jobs/worker';
 import {claimPushes, type ClaimedPush, type Recipient} from './claimPushes';
 import {buildNotificationContent, type NotificationContent} from './notificationContent';
 import {discardPushes, recordAttempts, type PushAttempt} from './pushResults';
 import type {PushResult} from './transports/pushSender';
 
-/** A batch whose result is never recorded is sent again, so recording outlasts a database restart. */
 const RECORDING_RETRY_OPTIONS = {retries: Infinity, factor: 1, minTimeout: 200, maxRetryTime: 10 * MINUTE_MS};
 
 async function sendPush(
@@ -40,6 +40,16 @@ function reportResults({logger, metrics}: ServerContext, results: PushResult[]):
   }
 }
 
+/** A batch whose result is never recorded is sent again, so recording outlasts a database restart. */
+async function recordWithRetries(context: ServerContext, attempts: PushAttempt[]): Promise<void> {
+  await pRetry(async attemptNumber => {
+    await recordAttempts(context.database, attempts, context.getNow());
+    if (attemptNumber > 1) {
+      await waitForDatabaseRecovery(context);
+    }
+  }, RECORDING_RETRY_OPTIONS);
+}
+
 /** Claims, sends and records one batch. No transaction is open during the send. */
 export async function sendNextPushBatch(context: ServerContext): Promise<boolean> {
   const {database, getNow} = context;
@@ -66,7 +76,7 @@ export async function sendNextPushBatch(context: ServerContext): Promise<boolean
     context,
     attempts.map(attempt => attempt.result),
   );
-  await pRetry(() => recordAttempts(database, attempts, getNow()), RECORDING_RETRY_OPTIONS);
+  await recordWithRetries(context, attempts);
   if (obsoletePushes.length > 0) {
     await discardPushes(database, obsoletePushes);
   }
