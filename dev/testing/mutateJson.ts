@@ -17,7 +17,7 @@ function replaceAtPath(value: unknown, [key, ...remainingKeys]: Path, replacemen
   if (key === undefined) {
     return replacement;
   }
-  if (!isContainer(value)) {
+  if (!isContainer(value) || !Object.hasOwn(value, key)) {
     return value;
   }
   return Object.assign(structuredClone(value), {[key]: replaceAtPath(value[key], remainingKeys, replacement)});

@@ -25,7 +25,7 @@ export function registerAlertRoutes(api: Api, context: ServerContext): void {
       listNwsAlerts(database, userWeather),
       listEarlyHailAlerts(database, userWeather),
     ]);
-    const {lastSuccessAt} = userWeather.sources.alerts;
+    const {lastSuccessAt} = userWeather.weather.sources.alerts;
     return {
       alerts: alerts.flat().sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt)),
       fetchedAt: lastSuccessAt?.toISOString() ?? null,

@@ -1,10 +1,13 @@
 import {severitySchema} from '@hail/common/schemas/alerts';
 import {riskSourceSchema, type Location, type RiskSource} from '@hail/common/schemas/locations';
+import type {Position} from '@hail/common/schemas/primitives';
 import type {Session} from '../accounts/sessions';
 import type {MessageSummary} from '../alerts/messageStore';
 import type {ServerContext} from '../context';
 import {getCachedConditions} from '../forecasts/conditions';
 import {hasHailForecast} from '../hail/hailRisk';
+import {hasStaleOutlookCell} from '../hail/outlook/outlookWindows';
+import type {WeatherSnapshot} from '../monitoring/weatherCache';
 import {isStale} from '../noaa/sourceStatus';
 import {findZoneCode} from '../noaa/zoneKeys';
 import {getAlertPriority} from '../notifications/priority';
@@ -15,16 +18,23 @@ function compareByUrgency(a: MessageSummary, b: MessageSummary): number {
   return getAlertPriority(a) - getAlertPriority(b) || severities.indexOf(a.severity) - severities.indexOf(b.severity);
 }
 
+function listStaleSources(weather: WeatherSnapshot, position: Position, now: Date): RiskSource[] {
+  const sources: RiskSource[] = hasHailForecast(position) ? riskSourceSchema.options : ['alerts'];
+  return sources.filter(
+    source =>
+      isStale(weather.sources[source].lastSuccessAt, now) ||
+      (source === 'outlook' && hasStaleOutlookCell(weather.outlook, position, now)),
+  );
+}
+
 /** Returns all that Home shows, without waiting for NOAA. */
 export async function listLocations(context: ServerContext, user: Session['user']): Promise<Location[]> {
-  const {assessments, sources, now} = await loadUserWeather(context, user);
+  const {assessments, weather, now} = await loadUserWeather(context, user);
   const conditionsByLocationId = await getCachedConditions(
     context,
     assessments.map(({location}) => location),
   );
-  const staleSources = riskSourceSchema.options.filter(source => isStale(sources[source].lastSuccessAt, now));
-  const staleAlertSources: RiskSource[] = staleSources.includes('alerts') ? ['alerts'] : [];
-  const lastCheckedAt = sources.alerts.lastSuccessAt?.toISOString() ?? null;
+  const lastCheckedAt = weather.sources.alerts.lastSuccessAt?.toISOString() ?? null;
 
   return assessments.map(({location, alerts, hail}) => ({
     id: location.id,
@@ -44,6 +54,6 @@ export async function listLocations(context: ServerContext, user: Session['user'
       .map(({id, event, severity, endsAt}) => ({id, event, severity, expires: endsAt.toISOString()})),
     conditions: conditionsByLocationId.get(location.id) ?? null,
     lastCheckedAt,
-    staleSources: hasHailForecast(location) ? staleSources : staleAlertSources,
+    staleSources: listStaleSources(weather, location, now),
   }));
 }

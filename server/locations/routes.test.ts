@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
 
 import {MINUTE_MS} from '@hail/common/durations';
+import {buildOutlookAreas} from '@hail/dev/noaa/outlookResponse';
 import {buildNormanAlert, createMonitoredAccount, listPushTitles, publishAlerts} from '@hail/dev/testing/alertSteps';
 import {ANCHORAGE, DENVER, NORMAN, TORONTO} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
@@ -153,4 +154,14 @@ test.for([
   const account = await server.createAccount();
 
   expect((await account.sendRequest('POST', '/coverage-check', position)).statusCode).toBe(expected);
+});
+
+test('reports the outlook as stale when the gridpoint that times it is unavailable', async ({server}) => {
+  server.noaa.overrides.set('/gridpoints', {status: 403});
+  const account = await createMonitoredAccount(server);
+  server.noaa.spc.issueOutlooks(buildOutlookAreas(NORMAN, 45));
+
+  await server.runCycle();
+
+  expect(await account.listLocations()).toMatchObject([{staleSources: ['outlook']}]);
 });

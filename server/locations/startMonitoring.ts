@@ -2,6 +2,7 @@ import {SECOND_MS} from '@hail/common/durations';
 import type {Position} from '@hail/common/schemas/primitives';
 import type {ServerContext} from '../context';
 import {lookUpPoint} from '../forecasts/pointLookup';
+import {prefetchForecast} from '../forecasts/refreshGridpoint';
 import {ensureOutlookCell} from '../hail/outlook/outlookCells';
 import {requestUserEvaluation} from '../monitoring/evaluationQueue';
 
@@ -9,8 +10,8 @@ import {requestUserEvaluation} from '../monitoring/evaluationQueue';
 const LOOKUP_WAIT_MS = 2 * SECOND_MS;
 
 /**
- * Fetches the zones and outlook timing of a position that was just saved, then has its user evaluated. When NWS is
- * slow or down, polygons and storms are evaluated without them, and the rest follows when NWS answers.
+ * Fetches the zones and outlook timing of a position that was just saved, has its user evaluated, then fetches its
+ * forecast. When NWS is slow or down, polygons and storms are evaluated first and the rest follows when NWS answers.
  */
 export async function startMonitoring(
   context: ServerContext,
@@ -20,7 +21,8 @@ export async function startMonitoring(
   const {database, backgroundTasks} = context;
   const lookup = lookUpPoint(context, location)
     .then(() => ensureOutlookCell(context, location))
-    .finally(() => requestUserEvaluation(database, userId));
+    .finally(() => requestUserEvaluation(database, userId))
+    .then(() => prefetchForecast(context, location.id));
   backgroundTasks.start('look-up-saved-location', () => lookup);
 
   const isTimedOut = await Promise.race([

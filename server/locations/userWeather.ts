@@ -1,7 +1,7 @@
 import type {Session} from '../accounts/sessions';
 import type {ServerContext} from '../context';
 import {assessLocation, type LocationAssessment} from '../monitoring/assessLocation';
-import type {SourceStatuses} from '../noaa/sourceStatus';
+import type {WeatherSnapshot} from '../monitoring/weatherCache';
 import {loadLocations, type SavedLocation} from './locationStore';
 
 export interface LocationWeather extends LocationAssessment {
@@ -12,7 +12,7 @@ export interface LocationWeather extends LocationAssessment {
 export interface UserWeather {
   user: Session['user'];
   assessments: LocationWeather[];
-  sources: SourceStatuses;
+  weather: WeatherSnapshot;
   now: Date;
 }
 
@@ -26,5 +26,5 @@ export async function loadUserWeather(context: ServerContext, user: Session['use
     location,
     ...assessLocation(weather, location, user.hailSensitivity, now),
   }));
-  return {user, assessments, sources: weather.sources, now};
+  return {user, assessments, weather, now};
 }
