@@ -2,16 +2,23 @@ import {once} from 'node:events';
 
 import {program} from 'commander';
 import getPort from 'get-port';
+import pretty from 'pino-pretty';
 
 import {APP_NAME} from '@hail/common/appIdentity';
 import {runEntryPoint, StartupError} from '@hail/server/environment';
 import {startBackgroundWork} from '@hail/server/jobs/backgroundWork';
+import {createLogger} from '@hail/server/logger';
 import {ensureDevelopmentDatabase} from './database/developmentDatabase';
 import {spawnExpo, waitForWebBundle} from './expo';
 import {LOOPBACK_HOST, startDevServer} from './server/devServer';
 
 const PREFERRED_API_PORT = 3000;
 const PREFERRED_METRO_PORT = 8081;
+const LOG_FORMAT = {
+  messageFormat: '{msg}{if err.message}: {err.message}{end}',
+  ignore: 'pid,hostname,err',
+  singleLine: true,
+};
 
 const {live: isLive, lan: lanAddress} = program
   .name('npm run dev --')
@@ -46,6 +53,7 @@ await runEntryPoint(async () => {
     host,
     preferredPort: PREFERRED_API_PORT,
     isLive,
+    logger: createLogger('warn', pretty(LOG_FORMAT)),
   });
   startBackgroundWork(server.dev.context);
 

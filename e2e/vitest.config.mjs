@@ -1,3 +1,11 @@
 import {defineProject} from 'vitest/config';
 
-export default defineProject({test: {name: 'e2e', include: ['flows/*.test.ts']}});
+export default defineProject({
+  test: {
+    name: 'e2e',
+    include: ['{bundles,deployment,flows}/*.test.ts'],
+    globalSetup: ['../dev/testing/globalSetup.ts', 'browser/globalSetup.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});

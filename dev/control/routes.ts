@@ -6,7 +6,7 @@ import type {DevContext} from '../server/devContext';
 import {getServerFaults, updateServerFaults} from '../server/faults';
 import {refreshWeather, startScenario} from '../server/scenarios';
 import {buildPurchaseRequest, lapseSubscription} from '../server/subscriptions';
-import {findSignedInUserId, signInTestLogin, TEST_OWNER_CODE} from '../server/testLogins';
+import {findSignedInUserId, resetTestLogins, signInTestLogin, TEST_OWNER_CODE} from '../server/testLogins';
 import {
   deviceEventSchema,
   deviceSettingsSchema,
@@ -35,6 +35,10 @@ export function registerControlRoutes(gateway: FastifyInstance, dev: DevContext,
 
   routes.post('/dev/sign-in', {schema: {body: z.object({login: testLoginSchema})}}, async ({body}) => {
     await signInTestLogin(dev, body.login);
+  });
+  routes.post('/dev/reset-logins', async () => {
+    await resetTestLogins(dev);
+    dev.device.enqueueEvent({type: 'resume'});
   });
   routes.post('/dev/scenario', {schema: {body: z.object({scenario: scenarioSchema})}}, ({body}) =>
     startScenario(dev, body.scenario),

@@ -1,11 +1,12 @@
 import {createServerContext, type ServerContext} from '@hail/server/context';
 import {openDatabase} from '@hail/server/database/openDatabase';
 import {parseEnvironment} from '@hail/server/environment';
-import {createLogger} from '@hail/server/logger';
+import type {Logger} from '@hail/server/logger';
 import {settingsSchema} from '@hail/server/settings';
 import type {Scenario} from '../control/schemas';
 import {FakeMailer} from '../fakes/FakeMailer';
 import {FakePushSender} from '../fakes/FakePushSender';
+import {drawOutlookMap} from '../noaa/drawOutlookMap';
 import {startFakeNoaa, type FakeNoaa} from '../noaa/fakeNoaa';
 import {FakeStoreClient} from '../stores/FakeStoreClient';
 import {FakeDevice} from './FakeDevice';
@@ -26,6 +27,7 @@ export interface DevContext {
 export interface DevContextOptions {
   databaseUrl: string;
   publicUrl: string;
+  logger: Logger;
   isLive: boolean;
 }
 
@@ -33,10 +35,11 @@ function getNow(): Date {
   return new Date();
 }
 
-export async function createDevContext({databaseUrl, publicUrl, isLive}: DevContextOptions): Promise<DevContext> {
-  const logger = createLogger('warn');
+export async function createDevContext(options: DevContextOptions): Promise<DevContext> {
+  const {databaseUrl, publicUrl, logger, isLive} = options;
   const database = await openDatabase({DATABASE_URL: databaseUrl}, logger);
   const noaa = await startFakeNoaa(getNow);
+  noaa.spc.drawImage = drawOutlookMap;
   const mailer = new FakeMailer();
   const pushSender = new FakePushSender();
   const store = new FakeStoreClient(getNow);

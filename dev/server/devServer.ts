@@ -1,11 +1,11 @@
-import cors from '@fastify/cors';
-import Fastify from 'fastify';
 import getPort from 'get-port';
 
 import {createApi} from '@hail/server/http/api';
+import {createLogger, type Logger} from '@hail/server/logger';
 import {registerControlPage} from '../control/page';
 import {registerControlRoutes} from '../control/routes';
 import {createDevContext, type DevContext} from './devContext';
+import {createGateway} from './gateway';
 import {startScenario} from './scenarios';
 import {recreateSubscriptions} from './subscriptions';
 import {seedTestLogins} from './testLogins';
@@ -20,6 +20,7 @@ export interface DevServerOptions {
   /** Another port is used when this one is omitted or busy. */
   preferredPort?: number;
   isLive?: boolean;
+  logger?: Logger;
 }
 
 export interface DevServer {
@@ -31,35 +32,18 @@ export interface DevServer {
 
 /** Serves the production API on fakes, with the control routes in front. Starts no scheduled job or queue worker. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const {databaseUrl, appOrigin, host = LOOPBACK_HOST, preferredPort, isLive = false} = options;
+  const {databaseUrl, appOrigin, preferredPort} = options;
+  const {host = LOOPBACK_HOST, isLive = false, logger = createLogger('silent')} = options;
   const port = await getPort({host, port: preferredPort});
   const url = `http://${host}:${port}`;
-  const dev = await createDevContext({databaseUrl, publicUrl: url, isLive});
+  const dev = await createDevContext({databaseUrl, publicUrl: url, logger, isLive});
   const api = await createApi(dev.context);
 
-  const gateway = Fastify({forceCloseConnections: true});
-  await gateway.register(cors, {
-    origin: appOrigin ?? false,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['retry-after'],
-    maxAge: 600,
-  });
-  // A request that matches no control route goes to the API, unless the device is offline.
-  gateway.addHook('onRequest', async (request, reply) => {
-    if (!request.is404) {
-      return;
-    }
-    reply.hijack();
-    if (dev.device.settings.isOffline) {
-      request.socket.destroy();
-      return;
-    }
-    Object.entries(reply.getHeaders()).forEach(([name, value]) => reply.raw.setHeader(name, String(value)));
-    api.routing(request.raw, reply.raw);
-  });
+  // Expo prints the app's origin with the host name localhost.
+  const allowedOrigins = appOrigin === null ? [] : [appOrigin, appOrigin.replace(LOOPBACK_HOST, 'localhost')];
+  const gateway = await createGateway(api, dev.device, allowedOrigins);
   registerControlPage(gateway);
   registerControlRoutes(gateway, dev, appOrigin && buildPreviewUrl(appOrigin, url));
-  await api.ready();
   await gateway.listen({host, port});
 
   await recreateSubscriptions(dev);

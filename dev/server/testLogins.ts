@@ -5,7 +5,9 @@ import {APP_SCHEME} from '@hail/common/appIdentity';
 import type {LocationCreate} from '@hail/common/schemas/locations';
 import {insertOwnerCodes, type OwnerCode} from '@hail/server/accounts/ownerCodes';
 import {issueSignInToken} from '@hail/server/accounts/signIn';
+import {deleteUser} from '@hail/server/accounts/users';
 import {insertLocation} from '@hail/server/locations/locationStore';
+import {startMonitoring} from '@hail/server/locations/startMonitoring';
 import {testLoginSchema, type TestLogin} from '../control/schemas';
 import {DENVER, MOORE, NORMAN} from '../testing/positions';
 import type {DevContext} from './devContext';
@@ -21,19 +23,20 @@ const OWNER_LOCATIONS: NamedPosition[] = [
   {name: 'Denver lot', ...DENVER},
 ];
 
-function getTestLoginEmail(login: TestLogin): string {
+export function getTestLoginEmail(login: TestLogin): string {
   return `${login}@example.com`;
 }
 
-/** The next cycle looks up the zones and conditions of `locations`. */
-export async function addLocations({context}: DevContext, userId: string, locations: NamedPosition[]): Promise<void> {
-  for (const location of locations) {
-    await insertLocation(context, userId, {id: randomUUID(), ...location});
+export async function addLocations({context}: DevContext, userId: string, positions: NamedPosition[]): Promise<void> {
+  for (const position of positions) {
+    const location = {id: randomUUID(), ...position};
+    await insertLocation(context, userId, location);
+    await startMonitoring(context, userId, location);
   }
 }
 
 /** Creates the account of `login` unless it exists. Returns its user id. */
-async function ensureTestLogin(dev: DevContext, login: TestLogin): Promise<string> {
+export async function ensureTestLogin(dev: DevContext, login: TestLogin): Promise<string> {
   const {database, getNow} = dev.context;
   const email = getTestLoginEmail(login);
   const existingUser = await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
@@ -61,6 +64,14 @@ export async function seedTestLogins(dev: DevContext): Promise<void> {
   for (const login of testLoginSchema.options) {
     await ensureTestLogin(dev, login);
   }
+}
+
+/** Returns the test logins to their initial state, which also ends their sessions. */
+export async function resetTestLogins(dev: DevContext): Promise<void> {
+  for (const login of testLoginSchema.options) {
+    await deleteUser(dev.context.database, await ensureTestLogin(dev, login));
+  }
+  await seedTestLogins(dev);
 }
 
 /** Launches a new installation of the app with a sign-in link for `login`. Returns the user id. */

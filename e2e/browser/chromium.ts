@@ -1,4 +1,4 @@
-import {chromium, type Browser, type BrowserContextOptions, type Page} from 'playwright-core';
+import {chromium, type Browser, type BrowserContextOptions, type Page} from '@playwright/test';
 import which from 'which';
 
 import {SECOND_MS} from '@hail/common/durations';
@@ -6,8 +6,7 @@ import {StartupError} from '@hail/server/environment';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export const PORTRAIT_VIEWPORT = {width: 390, height: 844};
-export const LANDSCAPE_VIEWPORT = {width: 844, height: 390};
+export const ACTION_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Returns the path of the executable. Throws a StartupError that states the fix. */
 export function findChromium(): string {
@@ -29,11 +28,11 @@ export function launchChromium(): Promise<Browser> {
 /** Opens a page with empty storage, a phone's size and the time zone of the sample owner's home. */
 export async function openPage(browser: Browser, options: BrowserContextOptions = {}): Promise<Page> {
   const page = await browser.newPage({
-    viewport: PORTRAIT_VIEWPORT,
+    viewport: {width: 390, height: 844},
     locale: 'en-US',
     timezoneId: 'America/Chicago',
     ...options,
   });
-  page.setDefaultTimeout(30 * SECOND_MS);
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   return page;
 }

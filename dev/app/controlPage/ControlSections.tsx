@@ -38,6 +38,9 @@ export function SignInSection({ownerCode}: Pick<ControlState, 'ownerCode'>): Rea
       <p>
         Valid owner code: serial <code>{ownerCode.serial}</code>, receipt code <code>{ownerCode.receiptCode}</code>
       </p>
+      <div className="row">
+        <RequestButton label="Reset these accounts" path="/dev/reset-logins" />
+      </div>
     </section>
   );
 }

@@ -86,6 +86,7 @@ button[aria-pressed='true'] {
   grid-template-columns: repeat(auto-fit, minmax(320px, 1fr));
   align-items: start;
   gap: 12px;
+  min-width: 0;
   max-width: 900px;
 }
 
