@@ -39,6 +39,18 @@ test('gives the hail probability of the outlook to the hours with thunderstorms'
   expect(hourly.slice(0, 4).map(row => row.hailProb)).toEqual([0, 45, 45, 0]);
 });
 
+test("gives the current hour the probability that a tracked storm gives the location's badge", async ({server}) => {
+  const account = await server.createAccount();
+  await account.addLocation(NORMAN);
+  server.noaa.probSevere.addStorm({target: NORMAN});
+  await server.runCycle();
+  const [{id, hailReason}] = await account.listLocations();
+
+  const {hourly} = await account.fetchJson('GET', `/locations/${id}/forecast`);
+
+  expect(hourly[0].hailProb).toBe(hailReason.probability);
+});
+
 test('gives each daily row the figure and kind of its SPC outlook', async ({server}) => {
   const fetchForecast = await setUpLocation(server);
   server.noaa.spc.issueOutlooks([

@@ -19,7 +19,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       station_ids_due_at timestamptz NOT NULL,
       observation jsonb
     )
-    -- A row has about 5 kB. Keeping it inline and uncompressed makes reading one hour of a series cheap.
+    -- A row has about 4 kB. Keeping it inline and uncompressed makes reading one hour of a series cheap.
     WITH (toast_tuple_target = 8160);
 
     CREATE TABLE stations (

@@ -135,6 +135,20 @@ test('fetches the cell of a location that is saved inside a published outlook', 
   expect(location.hailRisk).toBe('imminent');
 });
 
+test('sends no early push for a location that is saved while a new outlook waits for its cells', async ({server}) => {
+  const account = await setUpOutlook(server);
+  const saveLocationOnce = vi.fn().mockImplementationOnce(() => account.addLocation(MOORE));
+  server.context.noaa.nws.interceptors.response.use(async response => {
+    await saveLocationOnce();
+    return response;
+  });
+
+  await pollOutlooks(server.context);
+  await server.drainQueues();
+
+  expect(server.pushSender.sentPushes).toEqual([]);
+});
+
 test('deletes a cell that no outlook needs', async ({server}) => {
   await setUpOutlook(server);
   await pollOutlooks(server.context);

@@ -52,12 +52,21 @@ async function applyOutlooks(context: ServerContext, stored: Outlook[], outlooks
   const now = context.getNow();
   const changedOutlooks = [...excludeOutlooks(outlooks, stored), ...excludeOutlooks(stored, outlooks)];
   const changedBounds = listRiskAreas(changedOutlooks).map(area => area.bbox);
+  const hasRiskChanged = changedBounds.length > 0;
 
-  const occupiedCells = await listOccupiedCells(database, listRiskAreas(outlooks));
+  const riskAreas = listRiskAreas(outlooks);
+  const occupiedCells = await listOccupiedCells(database, riskAreas);
   const outdatedUntil = subHours(now, CELL_REFRESH_INTERVAL_HOURS);
   // New risk areas come with new timing, so they make every cell due.
-  const dueCells = await selectDueCells(database, occupiedCells, changedBounds.length > 0 ? now : outdatedUntil);
+  const dueCells = await selectDueCells(database, occupiedCells, hasRiskChanged ? now : outdatedUntil);
   const fetchedCells = await fetchCells(context, dueCells);
+  if (hasRiskChanged) {
+    // A location that was saved during those requests saw the previous outlook, so its save fetched no cell.
+    const listedKeys = new Set(occupiedCells.map(getCellKey));
+    const currentCells = await listOccupiedCells(database, riskAreas);
+    const addedCells = currentCells.filter(cell => !listedKeys.has(getCellKey(cell)));
+    fetchedCells.push(...(await fetchCells(context, addedCells)));
+  }
 
   await database.transaction().execute(async transaction => {
     await saveCells(transaction, fetchedCells, now);
