@@ -28,3 +28,8 @@ export function formatTimeWithDay(instant: Instant, now: Date, timeZone: string)
   const isWeekdayUnambiguous = Math.abs(new Date(instant).getTime() - now.getTime()) < 6 * DAY_MS;
   return `${formatInTimeZone(instant, timeZone, isWeekdayUnambiguous ? 'EEE' : 'MMM d,')} ${time}`;
 }
+
+/** `formatTimeWithDay` for a `timeZone` that need not be the device's. Example: "Tue 3:42 PM CDT". */
+export function formatZonedTime(instant: Instant, now: Date, timeZone: string): string {
+  return `${formatTimeWithDay(instant, now, timeZone)} ${formatInTimeZone(instant, timeZone, 'zzz')}`;
+}
