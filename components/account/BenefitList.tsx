@@ -8,8 +8,8 @@ import {Text} from 'components/text/Text';
 import {FIXED_COLORS, RADIUS, SPACING} from 'theme';
 
 const BENEFITS: {icon: IconName; text: string}[] = [
-  {icon: 'timer-outline', text: 'Early hail alerts with arrival time and size'},
-  {icon: 'warning-outline', text: 'Your choice of over 100 official alerts'},
+  {icon: 'timer-outline', text: 'Early hail alerts with time and size'},
+  {icon: 'warning-outline', text: 'Over 100 official alert types'},
   {icon: 'location-outline', text: `${MAX_LOCATION_COUNT} locations, watched day and night`},
   {icon: 'radio-outline', text: 'Animated radar and 7-day forecasts'},
 ];

@@ -12,7 +12,7 @@ import {PlanOption} from './PlanOption';
 
 /** The store's plans and the button that buys the selected one. */
 export function PurchaseForm(): ReactElement {
-  const {status, data: plans = [], refresh, isRefreshing} = usePlans();
+  const {status, data: plans = [], refresh} = usePlans();
   const purchase = usePurchasePlan();
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
   const selectedPlan = plans.find(plan => plan.id === preferredPlanId) ?? plans[0];
@@ -28,7 +28,7 @@ export function PurchaseForm(): ReactElement {
           title="Couldn’t load the plans"
           message="The store can’t be reached. Check your connection and try again."
         />
-        <Button icon="refresh" label="Try again" isBusy={isRefreshing} onPress={() => void refresh()} />
+        <Button icon="refresh" label="Try again" onPress={() => void refresh()} />
       </VStack>
     );
   }

@@ -17,7 +17,7 @@ export function IllustratedState({illustration, title, message, children}: Illus
   const {height} = useWindowDimensions();
   return (
     <VStack gap="lg" justify="center" style={styles.state}>
-      <VStack gap="sm" align="center">
+      <VStack gap="sm">
         <Illustration name={illustration} height={Math.min(170, height / 4)} />
         <Text variant="heading" role="heading" align="center">
           {title}

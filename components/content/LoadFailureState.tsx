@@ -17,7 +17,9 @@ export function LoadFailureState({subject, isOffline, onRetry}: LoadFailureState
       illustration={isOffline ? 'offline' : 'error'}
       title={isOffline ? 'You’re offline' : `Couldn’t load ${subject}`}
       message={
-        isOffline ? `Connect to the internet to see ${subject}.` : 'Check your connection, or try again in a moment.'
+        isOffline
+          ? `We’ll load ${subject} when the connection is back.`
+          : 'Check your connection, or try again in a moment.'
       }>
       <Button variant="secondary" icon="refresh" label="Try again" onPress={() => onRetry()} />
     </IllustratedState>

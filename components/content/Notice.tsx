@@ -58,7 +58,7 @@ export function Notice({tone, title, message, icon, onPress, onDismiss}: NoticeP
           {content}
         </Touchable>
       ) : (
-        <View accessible role={tone === 'error' ? 'alert' : undefined} style={styles.body}>
+        <View accessible aria-label={label} role={tone === 'error' ? 'alert' : undefined} style={styles.body}>
           {content}
         </View>
       )}

@@ -1,6 +1,6 @@
 import {HeaderHeightContext} from '@react-navigation/elements';
-import {useContext, type PropsWithChildren, type ReactElement} from 'react';
-import {KeyboardAvoidingView, ScrollView, type ScrollViewProps} from 'react-native';
+import {useContext, type ComponentPropsWithRef, type PropsWithChildren, type ReactElement} from 'react';
+import {KeyboardAvoidingView, ScrollView} from 'react-native';
 
 import {SPACING, useColors} from 'theme';
 import {useContentPadding} from './useScreenInsets';
@@ -21,7 +21,10 @@ export function Screen({children}: PropsWithChildren): ReactElement {
 }
 
 /** A `Screen` whose children scroll in one padded column inside the safe area. */
-export function ScrollScreen({contentContainerStyle, ...props}: ScrollViewProps): ReactElement {
+export function ScrollScreen({
+  contentContainerStyle,
+  ...props
+}: ComponentPropsWithRef<typeof ScrollView>): ReactElement {
   const padding = useContentPadding();
   return (
     <Screen>

@@ -105,7 +105,7 @@ test('lists only the types that match the search', async () => {
 
 test('shows the offline state instead of default values when nothing is cached', async () => {
   const phone = createTestPhone();
-  phone.services.connectivity.set(false);
+  phone.api.fault = 'unreachable';
 
   await renderScreen(phone, AlertSettingsScreen, {name: 'AlertSettings'});
 

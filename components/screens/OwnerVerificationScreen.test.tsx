@@ -29,6 +29,16 @@ test('acceptance check 9: a valid owner code grants the owner entitlement and re
   expect(screen.queryByText('Restore purchase', {includeHiddenElements: true})).toBeNull();
 });
 
+test('returns a subscriber to Settings as an owner after a valid code', async () => {
+  await renderApp(createTestPhone({locations: []}));
+  fireEvent.press(screen.getByText('Settings'));
+  fireEvent.press(await screen.findByText('I own a system'));
+
+  submitCode(VALID_OWNER_CODE);
+
+  expect(await screen.findByText('System owner')).toBeOnTheScreen();
+});
+
 test('shows "Code not recognised" and keeps the input when the code is unknown', async () => {
   await openOwnerVerification();
 

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
+import type {ScrollView} from 'react-native';
 
 import {MAX_CLAIMS_PER_OWNER_CODE} from '@hail/common/limits';
 import {ownerClaimRequestSchema} from '@hail/common/schemas/accounts';
@@ -33,6 +34,7 @@ function getClaimAdvice(error: Error): string | undefined {
 }
 
 export function OwnerVerificationScreen(): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
   const claim = useClaimOwnership();
   const {control, formState, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(ownerClaimRequestSchema),
@@ -40,8 +42,15 @@ export function OwnerVerificationScreen(): ReactElement {
   });
   const submitForm = handleSubmit(values => claim.mutate(values));
 
+  // On a small screen the error appears below the visible part of the form.
+  function scrollToError(): void {
+    if (claim.isError) {
+      scrollViewRef.current?.scrollToEnd({animated: false});
+    }
+  }
+
   return (
-    <ScrollScreen>
+    <ScrollScreen ref={scrollViewRef} onContentSizeChange={scrollToError}>
       <VStack gap="xs">
         <Text variant="heading" role="heading">
           Free with your hail protection system

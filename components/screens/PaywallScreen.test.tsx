@@ -71,6 +71,18 @@ test('shows an error and keeps Home closed when the purchase fails', async () =>
   expect(screen.queryByText(HOME_TEXT)).toBeNull();
 });
 
+test('offers a retry that loads the plans after the store was unreachable', async () => {
+  const phone = createTestPhone({user: buildUser({entitlement: 'none'})});
+  const getPlans = jest.spyOn(phone.services.billing, 'getPlans').mockRejectedValue(new Error('store unavailable'));
+  await renderApp(phone);
+  await screen.findByText('Couldn’t load the plans');
+
+  getPlans.mockRestore();
+  await pressControls('Try again');
+
+  expect(screen.getByText('Yearly')).toBeOnTheScreen();
+});
+
 test('opens Home after restoring a purchase', async () => {
   const phone = await renderPaywall();
   await phone.services.billing.purchase('monthly', phone.api.state.user.id);

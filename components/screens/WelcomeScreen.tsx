@@ -35,8 +35,8 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>): ReactEl
               Know before hail hits
             </Text>
             <Text isSecondary>
-              See when hail may arrive and how big it could be, while there’s still time to cover your vehicle. Official
-              severe weather alerts are included, anywhere in the US.
+              See when hail may arrive and how big it could be, while there’s still time to cover your vehicle. Get
+              official severe weather alerts for the places you care about, all across the US.
             </Text>
           </VStack>
           <SignInNotice />

@@ -19,7 +19,7 @@ export function AboutSection(): ReactElement {
           title="Hail outlooks and storm tracks"
           subtitle="NOAA Storm Prediction Center; NOAA/CIMSS ProbSevere"
         />
-        <ListRow title="Maps" subtitle="© Mapbox, © OpenStreetMap contributors" />
+        <ListRow title="Maps and borders" subtitle="© Mapbox, © OpenStreetMap contributors" />
         <ListRow title="Towns and ZIP codes" subtitle="GeoNames (CC BY 4.0); US Census Bureau" />
       </ListSection>
       <LegalLinks />

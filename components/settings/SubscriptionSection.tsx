@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import type {User} from '@hail/common/schemas/accounts';
+import type {RootNavigation} from 'routes';
 import {useOpenUrl} from 'components/account/useOpenUrl';
 import {ListRow} from 'components/content/ListRow';
 import {ListSection} from 'components/content/ListSection';
@@ -9,6 +11,7 @@ import {useServices} from 'hooks/useServices';
 import {formatDate} from 'utils/formatTime';
 
 export function SubscriptionSection({user: {entitlement, subscription}}: {user: User}): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
   const {billing, locale} = useServices();
   const openUrl = useOpenUrl();
   const isOwner = entitlement === 'owner';
@@ -36,6 +39,14 @@ export function SubscriptionSection({user: {entitlement, subscription}}: {user: 
           title="Manage subscription"
           accessory={<Icon name="open-outline" size={18} />}
           onPress={() => openUrl(billing.manageSubscriptionUrl)}
+        />
+      )}
+      {!isOwner && (
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="I own a system"
+          subtitle="Owners use the app free"
+          onPress={() => navigation.navigate('OwnerVerification')}
         />
       )}
     </ListSection>

@@ -75,7 +75,7 @@ export type IllustrationName = keyof typeof DRAWINGS;
 export function Illustration({name, height}: {name: IllustrationName; height: number}): ReactElement {
   const colors = useColors();
   return (
-    <Svg aria-hidden width={(height * WIDTH) / HEIGHT} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <Svg aria-hidden width="100%" height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
       <Circle cx={WIDTH / 2} cy={HEIGHT / 2} r={86} fill={colors.tone.info.background} />
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {DRAWINGS[name]}

@@ -5,6 +5,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import type {RootStackParamList} from 'routes';
 import {useAccessLevel} from 'hooks/useAccessLevel';
+import {useUser} from 'hooks/useUser';
 import {AlertDetailScreen} from '../AlertDetailScreen';
 import {AlertSettingsScreen} from '../AlertSettingsScreen';
 import {HailOutlookScreen} from '../HailOutlookScreen';
@@ -22,6 +23,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** Registers only the screens of the current access level. When the level changes, its first screen opens. */
 export function RootNavigator({onReady}: {onReady: () => void}): ReactElement {
   const accessLevel = useAccessLevel();
+  const entitlement = useUser()?.entitlement;
   const theme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
   return (
@@ -35,26 +37,11 @@ export function RootNavigator({onReady}: {onReady: () => void}): ReactElement {
         {accessLevel === 'signedOut' && (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} options={{headerShown: false}} />
-            <Stack.Screen name="SignIn" component={SignInScreen} options={{title: 'Sign in'}} />
+            <Stack.Screen name="SignIn" component={SignInScreen} options={{title: 'Sign In'}} />
           </>
         )}
         {accessLevel === 'signedIn' && (
-          <>
-            <Stack.Screen name="Paywall" component={PaywallScreen} options={{title: 'Choose a Plan'}} />
-            <Stack.Screen
-              name="OwnerVerification"
-              component={OwnerVerificationScreen}
-              options={{title: 'Owner Verification'}}
-            />
-          </>
-        )}
-        {accessLevel !== 'entitled' && (
-          <Stack.Screen
-            name="HailOutlook"
-            navigationKey={accessLevel}
-            component={HailOutlookScreen}
-            options={{title: 'Hail Outlook'}}
-          />
+          <Stack.Screen name="Paywall" component={PaywallScreen} options={{title: 'Choose a Plan'}} />
         )}
         {accessLevel === 'entitled' && (
           <>
@@ -69,6 +56,19 @@ export function RootNavigator({onReady}: {onReady: () => void}): ReactElement {
             <Stack.Screen name="AlertSettings" component={AlertSettingsScreen} options={{title: 'Alert Settings'}} />
           </>
         )}
+        {/* Each of these belongs to two levels. The key closes it at sign-in or a change of entitlement. */}
+        <Stack.Group navigationKey={entitlement ?? accessLevel}>
+          {accessLevel !== 'entitled' && (
+            <Stack.Screen name="HailOutlook" component={HailOutlookScreen} options={{title: 'Hail Outlook'}} />
+          )}
+          {accessLevel !== 'signedOut' && (
+            <Stack.Screen
+              name="OwnerVerification"
+              component={OwnerVerificationScreen}
+              options={{title: 'Owner Verification'}}
+            />
+          )}
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

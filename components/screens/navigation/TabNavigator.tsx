@@ -1,9 +1,11 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useCallback, type ReactElement} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {RootScreenProps, TabParamList} from 'routes';
 import {Icon} from 'components/core/Icon';
 import {useNotificationTap} from 'hooks/useNotificationTap';
+import {useOrientation} from 'hooks/useOrientation';
 import {useColors} from 'theme';
 import {AlertsScreen} from '../AlertsScreen';
 import {HailOutlookScreen} from '../HailOutlookScreen';
@@ -14,10 +16,13 @@ import {HEADER_TITLE_STYLE} from './useNavigationTheme';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+// The default heights clip a 12-point label in portrait, and are under the minimum target size in landscape.
+const TAB_BAR_HEIGHT_BY_ORIENTATION = {portrait: 56, landscape: 46};
 const ICON_BY_TAB = {Home: 'home', Alerts: 'warning', Radar: 'radio', Outlook: 'map', Settings: 'settings'} as const;
 
 export function TabNavigator({navigation}: RootScreenProps<'Tabs'>): ReactElement {
   const colors = useColors();
+  const tabBarHeight = TAB_BAR_HEIGHT_BY_ORIENTATION[useOrientation()] + useSafeAreaInsets().bottom;
   const openAlert = useCallback((alertId: string) => navigation.navigate('AlertDetail', {alertId}), [navigation]);
   useNotificationTap(openAlert);
 
@@ -25,6 +30,8 @@ export function TabNavigator({navigation}: RootScreenProps<'Tabs'>): ReactElemen
     <Tab.Navigator
       screenOptions={({route}) => ({
         headerTitleStyle: HEADER_TITLE_STYLE,
+        tabBarStyle: {height: tabBarHeight},
+        tabBarAllowFontScaling: false,
         tabBarLabel: route.name,
         tabBarLabelStyle: {fontSize: 12},
         tabBarInactiveTintColor: colors.secondaryText,
