@@ -48,6 +48,12 @@ test('returns the observation of the nearest station in metric units', async ({s
   });
 });
 
+test('includes conditions in the response to a save', async ({server}) => {
+  const account = await server.createAccount();
+
+  expect((await account.addLocation()).conditions).toMatchObject({source: 'observation'});
+});
+
 test('uses the next station when the nearest last reported 3 hours ago', async ({server}) => {
   setStations(server, [
     {id: 'KOUN', distanceKm: 3, tempC: 28.5, ageHours: 3},
