@@ -1,5 +1,7 @@
 import type {ServerContext} from '../context';
+import {createBatchedQuery} from '../database/batchedQuery';
 import type {Database} from '../database/connection';
+import {isAnyOf} from '../database/expressions';
 import {generateToken, hashSecret} from './secrets';
 import type {UserRow} from './tables';
 
@@ -18,17 +20,29 @@ export async function createSession(database: Database, userId: string, now: Dat
   return token;
 }
 
+const loadSessionRows = createBatchedQuery(
+  (database, hexTokenHashes) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['sessions.id as sessionId', 'tokenHash'])
+      .select(['users.id', 'entitlement', 'entitlementExpiresAt', 'units', 'hailSensitivity'])
+      .where(
+        isAnyOf(
+          'tokenHash',
+          hexTokenHashes.map(hexTokenHash => Buffer.from(hexTokenHash, 'hex')),
+        ),
+      )
+      .execute(),
+  row => row.tokenHash.toString('hex'),
+);
+
 export async function findSession({database}: ServerContext, token: string): Promise<Session | undefined> {
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id as sessionId', 'users.id', 'entitlement', 'entitlementExpiresAt', 'units', 'hailSensitivity'])
-    .where('tokenHash', '=', hashSecret(token))
-    .executeTakeFirst();
+  const [row] = await loadSessionRows(database, hashSecret(token).toString('hex'));
   if (row === undefined) {
     return undefined;
   }
-  const {sessionId, ...user} = row;
+  const {sessionId, tokenHash, ...user} = row;
   return {id: sessionId, user};
 }
 

@@ -29,7 +29,6 @@ export function createMetrics(dependencies: ServerDependencies): Metrics {
   const residentMemory = new Gauge(
     defineMetric('process_resident_memory_bytes', 'Resident memory of this process', []),
   );
-  const peakMemory = new Gauge(defineMetric('process_peak_resident_memory_bytes', 'Peak of the resident memory', []));
 
   async function renderText(): Promise<string> {
     for (const {name, ageSeconds, isStale} of await listSourceHealth(dependencies)) {
@@ -44,7 +43,6 @@ export function createMetrics(dependencies: ServerDependencies): Metrics {
       queueLength.set({queue}, rowCount);
     }
     residentMemory.set(process.memoryUsage.rss());
-    peakMemory.set(process.resourceUsage().maxRSS * 1024);
     return registry.metrics();
   }
 

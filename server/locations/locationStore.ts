@@ -3,23 +3,28 @@ import {sql} from 'kysely';
 import {MAX_LOCATION_COUNT} from '@hail/common/limits';
 import type {LocationCreate, LocationUpdate} from '@hail/common/schemas/locations';
 import type {ServerContext} from '../context';
+import {createBatchedQuery} from '../database/batchedQuery';
 import type {Database} from '../database/connection';
+import {isAnyOf} from '../database/expressions';
 import {ApiError} from '../http/errors';
 import {deleteLocationHistory, resetHailHistory} from '../monitoring/locationHistory';
 import {lockUsers} from '../monitoring/userLocks';
 import type {LocationRow} from './tables';
 
-export type SavedLocation = Omit<LocationRow, 'userId' | 'pointLookupDueAt'>;
+export type SavedLocation = Omit<LocationRow, 'pointLookupDueAt'>;
 
-export function loadLocations(database: Database, userId: string): Promise<SavedLocation[]> {
-  return database
-    .selectFrom('locations')
-    .select(['id', 'name', 'lat', 'lon', 'sortOrder', 'createdAt', 'timeZone', 'gridpointId'])
-    .select(sql<string[]>`to_json(zone_keys)`.as('zoneKeys'))
-    .where('userId', '=', userId)
-    .orderBy('sortOrder')
-    .execute();
-}
+/** Loads the locations of a user id, in the user's order. */
+export const loadLocations = createBatchedQuery<SavedLocation>(
+  (database, userIds) =>
+    database
+      .selectFrom('locations')
+      .select(['id', 'userId', 'name', 'lat', 'lon', 'sortOrder', 'createdAt', 'timeZone', 'gridpointId'])
+      .select(sql<string[]>`to_json(zone_keys)`.as('zoneKeys'))
+      .where(isAnyOf('userId', userIds))
+      .orderBy('sortOrder')
+      .execute(),
+  location => location.userId,
+);
 
 /** Throws `not_found` unless `id` is one of the user's `locations`. */
 export function getLocationById<Location extends {id: string}>(locations: Location[], id: string): Location {

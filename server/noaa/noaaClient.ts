@@ -1,7 +1,7 @@
-import axios, {type AxiosInstance} from 'axios';
-import axiosRetry, {exponentialDelay} from 'axios-retry';
+import type {AxiosInstance} from 'axios';
 
 import {SECOND_MS} from '@hail/common/durations';
+import {createHttpClient} from '../httpClient';
 import type {Settings} from '../settings';
 
 /** The time limit of a request, retries included. It ends before the next 30-second poll. */
@@ -14,21 +14,13 @@ export type NoaaClients = Record<'nws' | 'spc' | 'probSevere' | 'radar', AxiosIn
 
 export function createNoaaClients(settings: Settings, stopSignal: AbortSignal): NoaaClients {
   function createClient(baseURL: string, accept: string): AxiosInstance {
-    const client = axios.create({
+    return createHttpClient({
       baseURL,
       headers: {'User-Agent': settings.NWS_USER_AGENT, Accept: accept},
       timeout: REQUEST_TIMEOUT_MS,
       maxContentLength: MAX_RESPONSE_BYTES,
       signal: stopSignal,
-      // The timeout of the fetch adapter covers the whole response; that of the http adapter ends with the headers.
-      adapter: 'fetch',
-      // Neither a link in a response nor a redirect can lead to another origin.
-      allowAbsoluteUrls: false,
-      fetchOptions: {redirect: 'manual'},
     });
-    // exponentialDelay honours Retry-After. A retry that would start after the timeout is not made.
-    axiosRetry(client, {retries: 2, retryDelay: exponentialDelay});
-    return client;
   }
   return {
     nws: createClient(settings.NWS_BASE_URL, 'application/geo+json'),

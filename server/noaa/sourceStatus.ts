@@ -1,4 +1,5 @@
 import {STALE_AFTER_MS} from '@hail/common/durations';
+import {createBatchedQuery} from '../database/batchedQuery';
 import type {Database} from '../database/connection';
 
 /** The sources that the server polls on a schedule. */
@@ -12,8 +13,13 @@ export interface SourceStatus {
 }
 export type SourceStatuses = Record<SourceName, SourceStatus>;
 
+const loadStatusRows = createBatchedQuery(
+  database => database.selectFrom('dataSources').selectAll().execute(),
+  () => 'all',
+);
+
 export async function loadSourceStatuses(database: Database): Promise<SourceStatuses> {
-  const rows = await database.selectFrom('dataSources').selectAll().execute();
+  const rows = await loadStatusRows(database, 'all');
   function findStatus(name: SourceName): SourceStatus {
     return rows.find(row => row.name === name) ?? {version: 0, lastSuccessAt: null, contentUpdatedAt: null};
   }

@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto';
+import {setImmediate} from 'node:timers/promises';
 
 import pRetry from 'p-retry';
 
@@ -11,6 +12,8 @@ import {buildNotificationContent, type NotificationContent} from './notification
 import {discardPushes, recordAttempts, type PushAttempt} from './pushResults';
 import type {PushResult} from './transports/pushSender';
 
+/** Starting a whole batch in one turn would stall API requests for tens of milliseconds. */
+const SENDS_PER_EVENT_LOOP_TURN = 25;
 const RECORDING_RETRY_OPTIONS = {retries: Infinity, factor: 1, minTimeout: 200, maxRetryTime: 10 * MINUTE_MS};
 
 async function sendPush(
@@ -62,7 +65,10 @@ export async function sendNextPushBatch(context: ServerContext): Promise<boolean
 
   const sends: Promise<PushAttempt>[] = [];
   const obsoletePushes: ClaimedPush[] = [];
-  for (const push of pushes) {
+  for (const [index, push] of pushes.entries()) {
+    if (index % SENDS_PER_EVENT_LOOP_TURN === 0) {
+      await setImmediate();
+    }
     const content = push.recipient && buildNotificationContent(push, push.recipient, weather, now);
     if (push.recipient === null || content === null) {
       obsoletePushes.push(push);
