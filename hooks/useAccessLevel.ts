@@ -2,7 +2,7 @@ import {useStore} from 'zustand';
 
 import {useAppData} from './useAppData';
 
-export type AccessLevel = 'signedOut' | 'signedIn' | 'entitled';
+type AccessLevel = 'signedOut' | 'signedIn' | 'entitled';
 
 /** Follows the server's last answer and not `entitlementExpiresAt`, which an offline phone cannot see renewed. */
 export function useAccessLevel(): AccessLevel {

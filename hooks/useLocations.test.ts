@@ -1,8 +1,8 @@
-import {MINUTE_MS} from '@hail/common/durations';
+import {MINUTE_MS, SECOND_MS} from '@hail/common/durations';
 import {buildLocation, buildLocations} from 'dev/app/testing/builders';
 import {renderDataHook} from 'dev/app/testing/renderWithData';
 import {createTestPhone} from 'dev/app/testing/testPhone';
-import {advanceTime, runAndSettle, TEST_NOW} from 'dev/app/testing/time';
+import {advanceTime, getTestTime, runAndSettle, TEST_NOW} from 'dev/app/testing/time';
 import {REQUEST_TIMEOUT_MS} from 'network/apiClient';
 import {RETRY_INTERVAL_MS} from 'network/queryClient';
 import {useLocations} from './useLocations';
@@ -77,3 +77,18 @@ test('refreshes 15 locations with one request', async () => {
   await runAndSettle(result.current.refresh);
   expect(phone.api.requests.slice(previousRequestCount)).toMatchObject([{route: 'GET /locations'}]);
 });
+
+test.each([
+  [0, 2],
+  [2, 1],
+])(
+  'with a %i-minute-old location that has no conditions, makes %i requests in 5 s',
+  async (ageMinutes, requestCount) => {
+    const phone = createTestPhone({
+      locations: [buildLocation({conditions: null, createdAt: getTestTime(-ageMinutes)})],
+    });
+    await renderDataHook(phone, useLocations);
+    await advanceTime(5 * SECOND_MS);
+    expect(phone.api.listRequests('GET /locations')).toHaveLength(requestCount);
+  },
+);

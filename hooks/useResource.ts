@@ -1,5 +1,5 @@
 import {useQuery, type UseQueryOptions} from '@tanstack/react-query';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useStore} from 'zustand';
 
 import {STALE_AFTER_MS} from '@hail/common/durations';
@@ -17,8 +17,7 @@ export type Resource<Data> = ResourceContent<Data> & {
   isOffline: boolean;
   /** True when `updatedAt` is at least `STALE_AFTER_MS` old. */
   isOutdated: boolean;
-  /** True during `refresh`, and not during a background refetch. */
-  isRefreshing: boolean;
+  /** Never rejects. */
   refresh: () => Promise<void>;
 };
 
@@ -47,13 +46,7 @@ export function useResource<Response, Data = Response>(
     ({now}) => updatedAt !== null && now.getTime() - updatedAt.getTime() >= STALE_AFTER_MS,
   );
   const isOffline = !isConnected || error instanceof UnreachableError;
+  const refresh = useCallback(async () => void (await refetch()), [refetch]);
 
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = useCallback(async () => {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }, [refetch]);
-
-  return {...getContent(data, error, isOffline), updatedAt, isOffline, isOutdated, isRefreshing, refresh};
+  return {...getContent(data, error, isOffline), updatedAt, isOffline, isOutdated, refresh};
 }

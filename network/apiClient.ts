@@ -10,7 +10,7 @@ export const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
 /** The `schema` of a request that is answered with 204. */
 export const noContentSchema = z.void();
 
-export interface ApiRequest<Result> {
+interface ApiRequest<Result> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   query?: Record<string, string>;

@@ -3,7 +3,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Orientation, PushPermission} from 'services/types';
 
 /** State that lasts until the app's process ends. */
-export interface RuntimeState {
+interface RuntimeState {
   now: Date;
   isConnected: boolean;
   isForeground: boolean;

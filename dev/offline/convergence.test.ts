@@ -7,7 +7,6 @@ import {setImmediate} from 'node:timers/promises';
 import fc from 'fast-check';
 import {expect} from 'vitest';
 
-import {DEFAULT_TYPE_CODES} from '@hail/common/alertCatalog';
 import {MAX_LOCATION_COUNT} from '@hail/common/limits';
 import {locationListSchema} from '@hail/common/schemas/locations';
 import {alertPreferencesSchema} from '@hail/common/schemas/preferences';
