@@ -4,6 +4,7 @@ import {resolve} from 'node:path';
 import {createInterface} from 'node:readline';
 
 import type {Environment} from '@hail/server/environment';
+import packageManifest from '../../package.json';
 
 const REPOSITORY_DIRECTORY = resolve(import.meta.dirname, '../..');
 
@@ -14,11 +15,12 @@ export interface ServerProcess {
   stop: (signal: NodeJS.Signals) => Promise<number | null>;
 }
 
-/** Starts the production entry point, as `npm run server` does, on a free port. */
+/** Runs the command of `npm run server` on a free port, without npm in between, so that signals reach the server. */
 export async function startServerProcess(environment: Environment): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  const child = spawn(packageManifest.scripts.server, {
+    shell: true,
     cwd: REPOSITORY_DIRECTORY,
-    env: {TSX_TSCONFIG_PATH: 'server/tsconfig.json', NODE_OPTIONS: process.env.NODE_OPTIONS, PORT: '0', ...environment},
+    env: {PATH: process.env.PATH, NODE_OPTIONS: process.env.NODE_OPTIONS, PORT: '0', ...environment},
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exit = once(child, 'exit');
