@@ -1,18 +1,10 @@
 import {expect} from 'vitest';
 
 import {MINUTE_MS} from '@hail/common/durations';
+import {createMonitoredAccount} from '@hail/dev/testing/alertSteps';
 import {DENVER, NORMAN} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
 import {pollStorms} from './pollStorms';
-
-async function monitorHome(server, userOverrides) {
-  const account = await server.createAccount(userOverrides);
-  await account.registerDevice();
-  await account.addLocation();
-  await server.context.backgroundTasks.waitUntilIdle();
-  await server.drainQueues();
-  return account;
-}
 
 /** Leaves out the risk cycle, so only the storm poll can cause a push. */
 async function pollAndDeliver(server) {
@@ -21,7 +13,7 @@ async function pollAndDeliver(server) {
 }
 
 test('a new storm file pushes the arrival time and size without waiting for the risk cycle', async ({server}) => {
-  await monitorHome(server);
+  await createMonitoredAccount(server);
   server.noaa.probSevere.addStorm({target: NORMAN, arrivalMinutes: 25, sizeIn: 1.75});
 
   await pollAndDeliver(server);
@@ -32,7 +24,7 @@ test('a new storm file pushes the arrival time and size without waiting for the 
 });
 
 test('sends no push for a storm elsewhere', async ({server}) => {
-  await monitorHome(server);
+  await createMonitoredAccount(server);
   server.noaa.probSevere.addStorm({target: DENVER});
 
   await pollAndDeliver(server);
@@ -41,7 +33,7 @@ test('sends no push for a storm elsewhere', async ({server}) => {
 });
 
 test('sends one push while a storm approaches and passes', async ({server}) => {
-  await monitorHome(server);
+  await createMonitoredAccount(server);
   server.noaa.probSevere.addStorm({target: NORMAN});
 
   for (let fileCount = 0; fileCount < 7; fileCount++) {
@@ -53,7 +45,7 @@ test('sends one push while a storm approaches and passes', async ({server}) => {
 });
 
 test('at low sensitivity, pushes only once the storm is near enough to reach 60 %', async ({server}) => {
-  await monitorHome(server, {hailSensitivity: 'low'});
+  await createMonitoredAccount(server, {hailSensitivity: 'low'});
   server.noaa.probSevere.addStorm({target: NORMAN, arrivalMinutes: 32, hailProb: 80});
   await pollAndDeliver(server);
 
@@ -64,7 +56,7 @@ test('at low sensitivity, pushes only once the storm is near enough to reach 60 
 });
 
 test('keeps the risk from the last file while no new file arrives', async ({server}) => {
-  const account = await monitorHome(server);
+  const account = await createMonitoredAccount(server);
   server.noaa.probSevere.addStorm({target: NORMAN});
   await pollAndDeliver(server);
 

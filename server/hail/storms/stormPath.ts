@@ -37,15 +37,17 @@ interface Passage {
 export function projectStormPath(storm: TrackedStorm, parameters: ProjectionParameters): StormPath {
   const velocity = estimateVelocityKmPerMinute(storm);
   const headingRadians = Math.atan2(velocity.y, velocity.x);
-  const footprint = storm.outline
-    .map(([lon, lat]) => rotateVector(computeOffsetKm(storm.center, {lat, lon}), -headingRadians))
-    .map(vertex => lengthenVector(vertex, parameters.marginKm));
+  const outline = storm.outline.map(([lon, lat]) =>
+    rotateVector(computeOffsetKm(storm.center, {lat, lon}), -headingRadians),
+  );
+  const expandedOutline = outline.map(vertex => lengthenVector(vertex, parameters.marginKm));
   return {
     storm,
     parameters,
     headingRadians,
     speedKmPerMinute: Math.max(MIN_KM_PER_MINUTE, Math.hypot(velocity.x, velocity.y)),
-    footprintEdges: pairs(footprint),
+    // Expanding from the centre uncovers the inner edge of a curved storm, so the footprint has both outlines.
+    footprintEdges: [...pairs(outline), ...pairs(expandedOutline)],
   };
 }
 

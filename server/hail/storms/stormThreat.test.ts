@@ -46,6 +46,20 @@ test('includes a position within the margin beside the outline', () => {
   expect(findThreats(getOffsetPosition(20, 6))).toHaveLength(1);
 });
 
+test('includes a position just inside the inner edge of a curved storm', () => {
+  const outline = [
+    [-10, 20],
+    [10, 0],
+    [-10, -20],
+    [4, 0],
+    [-10, 20],
+  ]
+    .map(([eastKm, northKm]) => getOffsetPosition(eastKm, northKm))
+    .map(({lat, lon}) => [lon, lat]);
+
+  expect(findThreats(getOffsetPosition(5), {outline})).toMatchObject([{probability: 90}]);
+});
+
 test.each([
   ['behind the storm', getOffsetPosition(-8)],
   ['beside the path', getOffsetPosition(20, 8)],
@@ -68,8 +82,8 @@ test('does not project a stationary storm beyond its margin', () => {
 });
 
 test.each([
-  [1.37, 1.25],
-  [1.68, 1.75],
+  [1.26, 1.5],
+  [1.75, 1.75],
   [null, null],
 ])('reports a MESH of %j as the size %j', (meshIn, sizeIn) => {
   expect(findThreats(getOffsetPosition(0), {meshIn})).toMatchObject([{sizeIn}]);

@@ -42,10 +42,9 @@ function addLead(validAt: Date, leadMinutes: number): Date {
   return new Date(validAt.getTime() + leadMinutes * MINUTE_MS);
 }
 
-/** Rounds MESH to the quarter inches of the NWS hail size chart. Returns null when it is unknown or rounds to 0. */
+/** Rounds MESH to the quarter inches of the NWS hail size chart: upward, because the size is shown as "up to". */
 export function estimateHailSizeIn({meshIn}: TrackedStorm): number | null {
-  const sizeIn = Math.round((meshIn ?? 0) * 4) / 4;
-  return sizeIn > 0 ? sizeIn : null;
+  return meshIn === null ? null : Math.ceil(meshIn * 4) / 4;
 }
 
 function listSweptAreas(paths: StormPath[], minProbability: number): SweptArea[] {
