@@ -1,18 +1,20 @@
 import {OTHER_EMERGENCY_TYPE} from '@hail/common/alertCatalog';
-import {MINUTE_MS} from '@hail/common/durations';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {createArea} from '../geometry/area';
 import {groupBy} from '../groupBy';
 import {requestAreaEvaluation} from '../monitoring/evaluationQueue';
 import {fetchAlertFeed, type AlertFeed} from '../noaa/alertFeed';
-import {incrementSourceVersion, isStale, loadSourceStatuses, updateSourceStatus} from '../noaa/sourceStatus';
+import {
+  incrementSourceVersion,
+  isStale,
+  loadSourceStatuses,
+  MAX_CLOCK_SKEW_MS,
+  updateSourceStatus,
+} from '../noaa/sourceStatus';
 import {getAlertPriority} from '../notifications/priority';
 import {selectCurrentMessages} from './currentMessages';
 import {insertNewMessages, removeOtherMessages, restoreMessages, type MessageSummary} from './messageStore';
-
-/** An `updated` time further in the future than this is wrong, and must not block the responses after it. */
-const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** Throws for a response, typically from a lagging CDN node, that is older than the last accepted one. */
 async function assertFeedIsInOrder(database: Database, {updatedAt}: AlertFeed, now: Date): Promise<void> {

@@ -8,6 +8,7 @@ import type {JobTables} from '../jobs/tables';
 import type {LocationTables} from '../locations/tables';
 import type {MonitoringTables} from '../monitoring/tables';
 import type {NotificationTables} from '../notifications/tables';
+import type {RadarTables} from '../radar/tables';
 
 export interface Schema
   extends
@@ -20,4 +21,5 @@ export interface Schema
     MonitoringTables,
     NotificationTables,
     OutlookTables,
+    RadarTables,
     StormTables {}

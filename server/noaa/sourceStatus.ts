@@ -1,10 +1,13 @@
-import {STALE_AFTER_MS} from '@hail/common/durations';
+import {MINUTE_MS, STALE_AFTER_MS} from '@hail/common/durations';
 import {createBatchedQuery} from '../database/batchedQuery';
 import type {Database} from '../database/connection';
 
 /** The sources that the server polls on a schedule. */
 export const SOURCE_NAMES = ['alerts', 'storms', 'outlook', 'radar'] as const;
 export type SourceName = (typeof SOURCE_NAMES)[number];
+
+/** A source's time that is further in the future than this is wrong, and must not block the responses after it. */
+export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 export interface SourceStatus {
   version: number;

@@ -28,15 +28,18 @@ test('lists 12 frames, oldest first, with tile templates under PUBLIC_URL', asyn
   });
 });
 
-test('keeps the frame times when another process polls newer scans', async ({startServer}) => {
+test('moves only the last frame when another process polls newer scans', async ({startServer}) => {
   const [first, second] = [await startServer(), await startServer()];
   await pollRadar(first.context);
-  const expected = await fetchFrameList(first);
+  const earlierFrames = (await fetchFrameList(first)).frames.slice(0, -1);
   second.clock.advance(4 * MINUTE_MS);
 
   await pollRadar(second.context);
 
-  expect(await fetchFrameList(second)).toEqual(expected);
+  expect((await fetchFrameList(second)).frames).toMatchObject([
+    ...earlierFrames,
+    {time: second.clock.now.toISOString()},
+  ]);
 });
 
 test('omits a frame that NOAA will drop within 2 minutes', async ({server}) => {

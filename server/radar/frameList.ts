@@ -4,7 +4,7 @@ import type {RadarFrameList} from '@hail/common/schemas/radar';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
 import {isStale, loadSourceStatuses} from '../noaa/sourceStatus';
-import {findFrameScan, isScanRetained} from './frameTimes';
+import {appendNewestScan, findFrameScan, FRAME_REGION, isScanRetained} from './frameTimes';
 import {loadFrameTimes, loadScanTimes} from './radarStore';
 import {listRegions} from './tileGeometry';
 
@@ -24,9 +24,15 @@ async function isUserRegionMissing(database: Database, userId: string, frameTime
 }
 
 export async function listFrames({database, settings, getNow}: ServerContext, userId: string): Promise<RadarFrameList> {
-  const [storedTimes, sources] = await Promise.all([loadFrameTimes(database), loadSourceStatuses(database)]);
+  const [storedTimes, scanTimes, sources] = await Promise.all([
+    loadFrameTimes(database),
+    loadScanTimes(database, FRAME_REGION),
+    loadSourceStatuses(database),
+  ]);
   const now = getNow();
-  const frameTimes = storedTimes.filter(time => isScanRetained(time, addMinutes(now, LIST_VALIDITY_MINUTES)));
+  const frameTimes = appendNewestScan(storedTimes, scanTimes).filter(time =>
+    isScanRetained(time, addMinutes(now, LIST_VALIDITY_MINUTES)),
+  );
   const newestTime = frameTimes.at(-1);
   return {
     frames: frameTimes.map(time => ({

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 
 import {MINUTE_MS} from '@hail/common/durations';
-import {findFrameScan, selectFrameTimes} from './frameTimes';
+import {appendNewestScan, findFrameScan, selectFrameTimes} from './frameTimes';
 
 function createTime(minutes) {
   return new Date(minutes * MINUTE_MS);
@@ -60,4 +60,14 @@ test('finds no scan more than 5 minutes from the frame time', () => {
 
 test('finds no scan older than 118 minutes', () => {
   expect(findFrameScan([createTime(10)], createTime(10), createTime(129))).toBeUndefined();
+});
+
+test.each([
+  [10, [0, 10]],
+  [14, [0, 14]],
+  [16, [0, 10, 16]],
+])('with the newest scan at minute %s, lists the frames %j', (newestMinute, expectedMinutes) => {
+  expect(appendNewestScan(listTimes(0, 10, 10), listTimes(0, newestMinute, 2))).toEqual(
+    expectedMinutes.map(createTime),
+  );
 });

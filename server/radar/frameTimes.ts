@@ -2,6 +2,9 @@ import {closestTo, compareAsc, isEqual} from 'date-fns';
 
 import {MINUTE_MS} from '@hail/common/durations';
 
+/** The region whose scan times are the frame times. */
+export const FRAME_REGION = 'conus';
+
 /** Scans are about 2 minutes apart, so the first one at this distance from a frame is about 10 minutes from it. */
 const MIN_FRAME_INTERVAL_MS = 9 * MINUTE_MS;
 /** Half the interval between frames. */
@@ -26,6 +29,15 @@ export function selectFrameTimes(previousFrameTimes: Date[], scanTimes: Date[]):
     }
   }
   return frameTimes.sort(compareAsc);
+}
+
+/** Ends the animation with the newest scan, which replaces a frame that is less than half a step before it. */
+export function appendNewestScan(frameTimes: Date[], scanTimes: Date[]): Date[] {
+  const newestTime = scanTimes.at(-1);
+  if (newestTime === undefined) {
+    return frameTimes;
+  }
+  return [...frameTimes.filter(time => newestTime.getTime() - time.getTime() >= MAX_SCAN_OFFSET_MS), newestTime];
 }
 
 export function isScanRetained(scanTime: Date, now: Date): boolean {

@@ -5,11 +5,8 @@ import type {ServerContext} from '../context';
 import type {ScheduledJob} from '../jobs/scheduler';
 import {fetchScanTimes, RADAR_REGIONS, type RadarRegion} from '../noaa/radarWms';
 import {updateSourceStatus} from '../noaa/sourceStatus';
-import {selectFrameTimes} from './frameTimes';
+import {FRAME_REGION, selectFrameTimes} from './frameTimes';
 import {loadFrameTimes, loadScanTimes, replaceFrameTimes, replaceScanTimes} from './radarStore';
-
-/** The region whose scan times are the frame times. */
-const FRAME_REGION = 'conus';
 
 /** Throws for a list, typically from a lagging cache, that is older than the stored one. */
 async function fetchCurrentScanTimes({database, noaa, getNow}: ServerContext, region: RadarRegion): Promise<Date[]> {

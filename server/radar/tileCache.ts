@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/errors';
 import {fetchRadarImage, type RadarImageRequest} from '../noaa/radarWms';
-import {findFrameScan, isScanRetained} from './frameTimes';
+import {findFrameScan, FRAME_REGION, isScanRetained} from './frameTimes';
 import {loadFrameTimes, loadScanTimes} from './radarStore';
 import {computeMercatorBox, listTileRegions, type TileCoordinates} from './tileGeometry';
 
@@ -36,7 +36,11 @@ function createUnlistedFrameError({timeMs}: Tile): ApiError {
 
 /** Returns null for a tile outside all regions. Throws where NOAA would draw a missing scan as clear weather. */
 async function planImageRequest({database, getNow}: ServerContext, tile: Tile): Promise<RadarImageRequest | null> {
-  const frameTime = (await loadFrameTimes(database)).find(time => time.getTime() === tile.timeMs);
+  // The newest scan is a frame, and a phone's list can be two scans behind.
+  const newestScanTimes = (await loadScanTimes(database, FRAME_REGION)).slice(-3);
+  const frameTime = [...(await loadFrameTimes(database)), ...newestScanTimes].find(
+    time => time.getTime() === tile.timeMs,
+  );
   if (frameTime === undefined) {
     throw createUnlistedFrameError(tile);
   }

@@ -114,7 +114,13 @@ test('serves a transparent tile outside all regions without a NOAA request', asy
 test('returns 404 for a scan time that is not a frame', async ({server}) => {
   await pollRadar(server.context);
 
-  expect((await requestTile(server, NORMAN_TILE, FRAME_TIME_MS - 2 * MINUTE_MS)).statusCode).toBe(404);
+  expect((await requestTile(server, NORMAN_TILE, FRAME_TIME_MS - 6 * MINUTE_MS)).statusCode).toBe(404);
+});
+
+test('serves a scan that was the newest one in the previous frame list', async ({server}) => {
+  await pollRadar(server.context);
+
+  expect((await requestTile(server, NORMAN_TILE, FRAME_TIME_MS - 2 * MINUTE_MS)).statusCode).toBe(200);
 });
 
 test('returns 404 for a stored frame that NOAA no longer retains', async ({server}) => {

@@ -1,17 +1,21 @@
-import {MINUTE_MS, SECOND_MS} from '@hail/common/durations';
+import {SECOND_MS} from '@hail/common/durations';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/connection';
 import {requestAreaEvaluation} from '../../monitoring/evaluationQueue';
 import {fetchProbSevereDirectory, fetchProbSevereFile, type DirectoryEntry} from '../../noaa/probSevereDirectory';
 import type {ProbSevereFile} from '../../noaa/probSevereFile';
-import {incrementSourceVersion, isStale, loadSourceStatuses, updateSourceStatus} from '../../noaa/sourceStatus';
+import {
+  incrementSourceVersion,
+  isStale,
+  loadSourceStatuses,
+  MAX_CLOCK_SKEW_MS,
+  updateSourceStatus,
+} from '../../noaa/sourceStatus';
 import {PRIORITY} from '../../notifications/priority';
 import {loadStormFile, replaceStormFile} from './stormStore';
 import {createStormIndex} from './stormThreat';
 import {TRACK_DURATION_MS, trackStorms} from './stormTracking';
 
-/** A valid time further in the future than this is wrong, and must not block the files after it. */
-const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 /** A missed file only refines the tracks, so it may not hold up the newest file for long. */
 const MISSED_FILE_TIMEOUT_MS = 2 * SECOND_MS;
 

@@ -1,9 +1,8 @@
 import type {JSONColumnType} from 'kysely';
 
-import type {RadarTables} from '../../radar/tables';
 import type {TrackedStorm} from './stormTracking';
 
-export interface StormTables extends RadarTables {
+export interface StormTables {
   /** Holds only the newest ProbSevere file; its storms carry their own tracks. */
   stormFiles: {validAt: Date; storms: JSONColumnType<TrackedStorm[]>};
 }
