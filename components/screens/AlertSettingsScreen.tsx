@@ -1,8 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {IllustratedState} from 'components/content/IllustratedState';
-import {LoadFailureState} from 'components/content/LoadFailureState';
-import {LoadingState} from 'components/content/LoadingState';
+import {PendingResourceState} from 'components/content/PendingResourceState';
 import {ScrollScreen} from 'components/core/Screen';
 import {SearchField} from 'components/form/SearchField';
 import {AlertCategorySection} from 'components/settings/AlertCategorySection';
@@ -12,17 +11,13 @@ import {EarlyHailSection} from 'components/settings/EarlyHailSection';
 import {useAlertPreferencesResource} from 'hooks/useAlertPreferencesResource';
 
 export function AlertSettingsScreen(): ReactElement {
-  const {status, refresh} = useAlertPreferencesResource();
+  const preferences = useAlertPreferencesResource();
   const [query, setQuery] = useState('');
 
-  if (status !== 'ready') {
+  if (preferences.status !== 'ready') {
     return (
       <ScrollScreen>
-        {status === 'loading' ? (
-          <LoadingState label="Loading your alert settings…" />
-        ) : (
-          <LoadFailureState subject="your alert settings" isOffline={status === 'offline'} onRetry={refresh} />
-        )}
+        <PendingResourceState resource={preferences} subject="your alert settings" />
       </ScrollScreen>
     );
   }

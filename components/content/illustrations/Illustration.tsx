@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 
 import {ILLUSTRATION_COLORS, useColors} from 'theme';
-import {Cloud, CoveredCar, Hailstone, MapPin} from './shapes';
+import {Cloud, CoveredCar, MapPin} from './shapes';
 
 const {deepBlue, blue, skyBlue, paleBlue, white} = ILLUSTRATION_COLORS;
 const WIDTH = 240;
@@ -55,17 +55,6 @@ const DRAWINGS = {
       <Rect x={62} y={54} width={122} height={82} rx={10} fill={blue} />
       <Path d="M74 67L123 104L172 67" stroke={white} strokeWidth={6} />
       <Path d="M26 78H48M14 96H48M32 114H48" stroke={skyBlue} strokeWidth={6} />
-    </>
-  ),
-  protectedCar: (
-    <>
-      <Cloud x={134} y={22} scale={0.55} fill={paleBlue} />
-      <Cloud x={62} y={8} scale={0.85} fill={deepBlue} />
-      <Hailstone x={70} y={96} />
-      <Hailstone x={100} y={88} />
-      <Hailstone x={128} y={92} />
-      <Hailstone x={158} y={88} />
-      <CoveredCar x={56} y={106} scale={0.8} />
     </>
   ),
 };
