@@ -4,8 +4,8 @@ import type {Units} from '@hail/common/schemas/accounts';
 import type {HailReason} from '@hail/common/schemas/hail';
 import {formatZonedTime} from 'utils/formatTime';
 
-/** An arrival reads as "now" for this long, which covers the interval between two refreshes. */
-const ARRIVAL_GRACE_MS = 2 * MINUTE_MS;
+/** An arrival reads as "now" for this long. A storm that is overhead has the time of the last radar scan. */
+const ARRIVAL_GRACE_MS = 10 * MINUTE_MS;
 
 export function hasArrivalPassed(arrivalAt: string, now: Date): boolean {
   return now.getTime() - Date.parse(arrivalAt) > ARRIVAL_GRACE_MS;

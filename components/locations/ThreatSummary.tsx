@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import type {RootNavigation} from 'routes';
+import {Notice} from 'components/content/Notice';
 import {Icon} from 'components/core/Icon';
 import {HStack, VStack} from 'components/core/Stack';
 import {Touchable} from 'components/core/Touchable';
@@ -32,13 +33,13 @@ function ThreatBanner({threat, isPrimary}: {threat: Threat; isPrimary: boolean})
         <Icon name={'alertId' in target ? 'warning' : 'thunderstorm'} size={24} color={foreground} />
       </VStack>
       <HStack flex={1} gap="xs" style={{padding: SPACING.md}}>
-        <VStack flex={1}>
+        <VStack flex={1} gap="xs">
           <Text variant={isPrimary ? 'heading' : 'bodyBold'} color={FIXED_COLORS.onNavy}>
             {title}
           </Text>
           {details.length > 0 && (
             <Text variant="small" color={FIXED_COLORS.secondaryOnNavy}>
-              {details.join(' ')}
+              {details.join(isPrimary ? '\n' : ' ')}
             </Text>
           )}
         </VStack>
@@ -51,7 +52,12 @@ function ThreatBanner({threat, isPrimary}: {threat: Threat; isPrimary: boolean})
 export function ThreatSummary({statuses}: {statuses: LocationStatus[]}): ReactElement | null {
   const threats = listThreats(statuses, useUnits(), useNow());
   if (threats.length === 0) {
-    return null;
+    // The card of a single location says the same.
+    const isAllClear =
+      statuses.length > 1 && statuses.every(({risk, alerts}) => risk === 'none' && alerts.length === 0);
+    return isAllClear ? (
+      <Notice tone="success" title={`No hail threats or alerts at your ${statuses.length} locations`} />
+    ) : null;
   }
   return (
     <VStack gap="sm">

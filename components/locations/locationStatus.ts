@@ -5,6 +5,7 @@ import type {Units} from '@hail/common/schemas/accounts';
 import type {Conditions} from '@hail/common/schemas/forecasts';
 import type {HailReason, HailRisk} from '@hail/common/schemas/hail';
 import type {Location, RiskSource} from '@hail/common/schemas/locations';
+import {compareWarnings} from 'components/alerts/alertOrder';
 import {describeCachedHailReason} from 'components/alerts/hailReasonText';
 import type {SavedLocation} from 'network/edits/applyEdits';
 import {formatCount} from 'utils/formatCount';
@@ -36,7 +37,7 @@ export interface LocationStatus extends HailStatus {
   advice: string | null;
   /** The NWS alerts that have not expired, most urgent first. */
   alerts: ActiveAlert[];
-  /** The first of `alerts` that is a warning. */
+  /** The most urgent of `alerts` that is a warning. */
   warning: ActiveAlert | undefined;
   alertCountText: string;
   conditions: Conditions | null;
@@ -67,7 +68,7 @@ function computeHailStatus(location: Location, timeZone: string, context: Status
     return {risk: 'unknown', reason: null, explanation};
   }
   const explanation = hasHailForecast
-    ? 'No hail expected in the next 12 hours'
+    ? 'No hail threat right now'
     : 'Based on official alerts only: storm tracking and hail outlooks don’t cover this area';
   return {risk: 'none', reason: null, explanation};
 }
@@ -84,7 +85,7 @@ function formatAlertCount(count: number, isCountCurrent: boolean): string {
   if (count > 0) {
     return formatCount(count, 'active alert');
   }
-  return isCountCurrent ? 'No active alerts' : 'Can’t check for alerts';
+  return isCountCurrent ? 'No official alerts' : 'Can’t check for alerts';
 }
 
 export function computeLocationStatus(location: SavedLocation, context: StatusContext): LocationStatus {
@@ -117,7 +118,7 @@ export function computeLocationStatus(location: SavedLocation, context: StatusCo
     ...hail,
     advice: selectAdvice(hail, alerts, now),
     alerts,
-    warning: alerts.find(({event}) => isWarningEvent(event)),
+    warning: alerts.filter(({event}) => isWarningEvent(event)).sort(compareWarnings)[0],
     alertCountText: formatAlertCount(alerts.length, isResponseCurrent && !staleSources.includes('alerts')),
     conditions: conditions && now.getTime() - Date.parse(conditions.time) < MAX_CONDITIONS_AGE_MS ? conditions : null,
   };

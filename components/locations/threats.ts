@@ -1,9 +1,10 @@
 import {isShelterEvent} from '@hail/common/alertCatalog';
 import {formatArrival, formatHailSize, SHELTER_ADVICE} from '@hail/common/hailText';
 import type {Units} from '@hail/common/schemas/accounts';
-import {severitySchema, type Severity} from '@hail/common/schemas/alerts';
+import type {Severity} from '@hail/common/schemas/alerts';
+import {compareBySeverity, compareWarnings} from 'components/alerts/alertOrder';
 import {hasArrivalPassed} from 'components/alerts/hailReasonText';
-import {formatCount} from 'utils/formatCount';
+import {summarizeNames} from 'utils/summarizeNames';
 import type {ActiveAlert, LocationStatus} from './locationStatus';
 
 /** A headline at the top of Home, where it is visible even when the card of its location is not. */
@@ -15,13 +16,9 @@ export interface Threat {
   target: {alertId: string} | {locationId: string};
 }
 
-function compareBySeverity(first: {severity: Severity}, second: {severity: Severity}): number {
-  return severitySchema.options.indexOf(first.severity) - severitySchema.options.indexOf(second.severity);
-}
-
-/** NWS rates a heat or river flood warning as high as a thunderstorm warning, so the need for shelter ranks first. */
-function compareWarnings(first: ActiveAlert, second: ActiveAlert): number {
-  return Number(isShelterEvent(second.event)) - Number(isShelterEvent(first.event)) || compareBySeverity(first, second);
+interface WarnedLocation {
+  status: LocationStatus;
+  warning: ActiveAlert;
 }
 
 /** Returns the time by which hail can fall: at once under an alert, and last for an outlook. */
@@ -32,27 +29,45 @@ function getHailStartMs({reason}: LocationStatus): number {
   return reason?.source === 'alert' ? 0 : Number.MAX_SAFE_INTEGER;
 }
 
-function describeOtherLocations(names: string[]): string | null {
-  if (names.length === 0) {
-    return null;
-  }
-  return `Also affects ${names.length > 2 ? formatCount(names.length, 'other location') : names.join(' and ')}.`;
+function getHailSizeIn({reason}: LocationStatus): number | null {
+  return reason === null || reason.source === 'outlook' ? null : reason.sizeIn;
 }
 
-function findWarningThreat(statuses: LocationStatus[]): Threat | null {
-  const [first, ...others] = statuses
-    .flatMap(({name, warning}) => (warning ? {name, ...warning} : []))
-    .sort(compareWarnings);
-  if (first === undefined) {
-    return null;
-  }
-  const otherNames = others.filter(({event}) => event === first.event).map(({name}) => name);
-  const details = [isShelterEvent(first.event) ? SHELTER_ADVICE : null, describeOtherLocations(otherNames)];
+function describeHailSize(status: LocationStatus, units: Units): string | null {
+  const sizeIn = getHailSizeIn(status);
+  return sizeIn ? `Hail up to ${formatHailSize(sizeIn, units)}.` : null;
+}
+
+function describeOtherLocations(statuses: LocationStatus[]): string | null {
+  return statuses.length > 0 ? `Also affects ${summarizeNames(statuses.map(({name}) => name))}.` : null;
+}
+
+function isRiskFromWarning({reason, warning}: LocationStatus): boolean {
+  return reason?.source === 'alert' && reason.event === warning?.event;
+}
+
+/** True when the headline of `warned` already states the hail risk of `status`. */
+function isStatedByWarning(status: LocationStatus, warned: WarnedLocation): boolean {
+  return (
+    [status, warned.status].every(isRiskFromWarning) &&
+    status.warning?.id === warned.warning.id &&
+    getHailSizeIn(status) === getHailSizeIn(warned.status)
+  );
+}
+
+function buildWarningThreat({status, warning}: WarnedLocation, statuses: LocationStatus[], units: Units): Threat {
+  const {id, event, severity} = warning;
+  const others = statuses.filter(other => other !== status && other.alerts.some(alert => alert.event === event));
+  const details = [
+    isRiskFromWarning(status) ? describeHailSize(status, units) : null,
+    isShelterEvent(event) ? SHELTER_ADVICE : null,
+    describeOtherLocations(others),
+  ];
   return {
-    title: `${first.event} at ${first.name}`,
+    title: `${event} at ${status.name}`,
     details: details.filter(sentence => sentence !== null),
-    severity: first.severity,
-    target: {alertId: first.id},
+    severity,
+    target: {alertId: id},
   };
 }
 
@@ -60,24 +75,27 @@ function buildHailTitle({name, risk, reason}: LocationStatus, now: Date): string
   if (risk === 'possible') {
     return `Hail is possible at ${name}`;
   }
-  return reason?.source === 'storm' && !hasArrivalPassed(reason.arrivalAt, now)
-    ? `Hail may reach ${name} ${formatArrival(reason.arrivalAt, now)}`
-    : `Hail is imminent at ${name}`;
+  if (reason?.source !== 'storm') {
+    return `Hail may reach ${name} soon`;
+  }
+  return hasArrivalPassed(reason.arrivalAt, now)
+    ? `Hail may have reached ${name}`
+    : `Hail may reach ${name} ${formatArrival(reason.arrivalAt, now)}`;
 }
 
-function findHailThreat(statuses: LocationStatus[], units: Units, now: Date): Threat | null {
+function findHailThreat(statuses: LocationStatus[], units: Units, now: Date): Threat | undefined {
   const highestRisk = statuses.some(({risk}) => risk === 'imminent') ? 'imminent' : 'possible';
   const [first, ...others] = statuses
     .filter(({risk}) => risk === highestRisk)
     .sort((a, b) => getHailStartMs(a) - getHailStartMs(b));
   if (first === undefined) {
-    return null;
+    return undefined;
   }
-  const sizeIn = first.reason?.source === 'outlook' ? null : first.reason?.sizeIn;
   const details = [
-    sizeIn ? `Up to ${formatHailSize(sizeIn, units)}.` : null,
-    first.advice,
-    describeOtherLocations(others.map(({name}) => name)),
+    describeHailSize(first, units),
+    // The user can be at any of the locations, so one that needs shelter decides the advice.
+    others.some(({advice}) => advice === SHELTER_ADVICE) ? SHELTER_ADVICE : first.advice,
+    describeOtherLocations(others),
   ];
   return {
     title: buildHailTitle(first, now),
@@ -87,9 +105,16 @@ function findHailThreat(statuses: LocationStatus[], units: Units, now: Date): Th
   };
 }
 
-/** Returns the most urgent hail risk and the most urgent warning among `statuses`, the more severe one first. */
+/** Returns the most urgent warning, and the most urgent hail risk that it does not state, in order of urgency. */
 export function listThreats(statuses: LocationStatus[], units: Units, now: Date): Threat[] {
-  return [findHailThreat(statuses, units, now), findWarningThreat(statuses)]
-    .filter(threat => threat !== null)
+  const [warned] = statuses
+    .flatMap(status => (status.warning ? {status, warning: status.warning} : []))
+    .sort((a, b) => compareWarnings(a.warning, b.warning));
+  const warningThreat = warned && buildWarningThreat(warned, statuses, units);
+  const otherStatuses = warned ? statuses.filter(status => !isStatedByWarning(status, warned)) : statuses;
+  const hailThreat = findHailThreat(otherStatuses, units, now);
+  const needsShelter = warned !== undefined && isShelterEvent(warned.warning.event);
+  return (needsShelter ? [warningThreat, hailThreat] : [hailThreat, warningThreat])
+    .filter(threat => threat !== undefined)
     .sort(compareBySeverity);
 }
