@@ -18,6 +18,6 @@ export function MapLabel({text, icon}: {text: string; icon?: IconName}): ReactEl
 }
 
 const styles = StyleSheet.create({
-  label: {maxWidth: 200, paddingHorizontal: SPACING.sm, paddingVertical: 2},
+  label: {maxWidth: 190, paddingHorizontal: SPACING.sm, paddingVertical: 2},
   text: {fontFamily: FONTS.bold},
 });

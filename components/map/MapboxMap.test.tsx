@@ -2,9 +2,12 @@ import '@rnmapbox/maps/setup-jest';
 
 import {Camera, MapView, MarkerView, RasterLayer, RasterSource, ShapeSource} from '@rnmapbox/maps';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {Text} from 'react-native';
+import {NativeModules, Text} from 'react-native';
 
 import {MapboxMap} from './MapboxMap';
+
+// Both native modules define this event; the library's mock does not.
+NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
 
 const DEFAULT_PROPS = {
   accessibilityLabel: 'Radar map',
@@ -64,6 +67,17 @@ test('starts with the bounds fitted inside the insets', () => {
   });
 });
 
+test('moves the camera for new bounds, and not for new insets', () => {
+  const {updateCameraStop} = NativeModules.RNMBXCameraModule;
+  renderMap();
+  updateMap({insets: {top: 0, right: 0, bottom: 0, left: 0}});
+  expect(updateCameraStop).not.toHaveBeenCalled();
+
+  updateMap({bounds: {west: -105, south: 39, east: -104, north: 40}});
+
+  expect(updateCameraStop.mock.lastCall[1].bounds).toContain('[-105,39]');
+});
+
 test('keeps the logo and the attribution button inside the insets', () => {
   renderMap();
 
@@ -105,7 +119,7 @@ test('wraps the longitude of a press west of the antimeridian', () => {
 
 test('anchors a marker by its bottom edge at [lon, lat]', () => {
   renderMap({
-    markers: [{id: 'home', position: {lat: 35.2, lon: -97.4}, content: <Text>Home</Text>, allowOverlap: true}],
+    markers: [{id: 'home', position: {lat: 35.2, lon: -97.4}, content: <Text>Home</Text>, anchor: 'bottom'}],
   });
 
   expect(getProps(MarkerView)).toMatchObject({coordinate: [-97.4, 35.2], anchor: {x: 0.5, y: 1}, allowOverlap: true});

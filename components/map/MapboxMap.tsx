@@ -18,7 +18,7 @@ const STYLE_URLS: Record<MapStyle, string> = {
 };
 const CAMERA_ANIMATION_MS = 600;
 const CAMERA_IDLE_DELAY_MS = 200;
-const BOTTOM_CENTER_ANCHOR = {x: 0.5, y: 1};
+const ANCHOR_POINTS = {top: {x: 0.5, y: 0}, bottom: {x: 0.5, y: 1}};
 
 function toPosition([lon = 0, lat = 0]: number[]): Position {
   return {lat, lon: wrapLongitude(lon)};
@@ -43,7 +43,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
   });
   useEffect(() => fitCamera(), [bounds]);
 
-  // Mapbox's own onMapIdle waits for every tile, so it does not fire on a slow connection.
+  // onMapIdle reports the initial camera, but it waits for every tile; onCameraChanged also fires on a slow connection.
   const handleCameraChange = useDebouncedCallback(({properties: {center, zoom}}: MapState) => {
     setIdleCameraStop({centerCoordinate: center, zoomLevel: zoom, padding});
     onCameraIdle?.({center: toPosition(center), zoom});
@@ -64,6 +64,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
       attributionPosition={{bottom: insets.bottom, right: insets.right}}
       onPress={({geometry}) => onPress?.(toPosition(geometry.coordinates))}
       onCameraChanged={handleCameraChange}
+      onMapIdle={handleCameraChange}
       onDidFinishLoadingStyle={props.onStyleLoad}>
       <Camera ref={cameraRef} defaultSettings={idleCameraStop ?? fittedCameraStop} />
       {/* The areas mount first: iOS never adds a layer whose belowLayerID does not exist yet. */}
@@ -71,12 +72,12 @@ export function MapboxMap(props: MapViewProps): ReactElement {
       {radarLayers?.map(layer => (
         <MapboxRadarLayer key={layer.time} {...layer} />
       ))}
-      {markers.map(({id, position, allowOverlap, content}) => (
+      {markers.map(({id, position, anchor, content}) => (
         <MarkerView
           key={id}
           coordinate={[position.lon, position.lat]}
-          anchor={BOTTOM_CENTER_ANCHOR}
-          allowOverlap={allowOverlap}
+          anchor={ANCHOR_POINTS[anchor]}
+          allowOverlap
           pointerEvents="none">
           {content}
         </MarkerView>

@@ -10,7 +10,6 @@ jest.mock('./MapboxMap', () => ({MapboxMap: 'MapboxMap'}));
 async function renderMap() {
   let resolveToken;
   setAccessToken.mockReturnValue(new Promise(resolve => (resolveToken = resolve)));
-  setTelemetryEnabled.mockClear();
   const MapView = createMapboxMap('pk.example');
   await renderAsync(<MapView accessibilityLabel="Radar map" />);
   return () => act(async () => resolveToken());

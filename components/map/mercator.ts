@@ -1,6 +1,9 @@
 import type {Position} from '@hail/common/schemas/primitives';
 import type {Point} from './types';
 
+/** The width of the world in points at zoom 0. Each zoom level doubles it. */
+export const WORLD_SIZE_AT_ZOOM_0 = 512;
+
 /** Returns the equivalent of `lon` from -180 to 180. */
 export function wrapLongitude(lon: number): number {
   return lon - 360 * Math.round(lon / 360);

@@ -25,7 +25,6 @@ export interface MapBounds {
 
 export interface MapCamera {
   center: Position;
-  /** At zoom 0 the world is 512 points wide; each level doubles it. */
   zoom: number;
 }
 
@@ -40,10 +39,9 @@ export interface MapInsets {
 export interface MapMarker {
   id: string;
   position: Position;
-  /** Drawn with the middle of its bottom edge at `position`. */
   content: ReactElement;
-  /** When false, the marker is hidden while it would overlap another marker. */
-  allowOverlap: boolean;
+  /** The edge of `content` whose middle is at `position`. */
+  anchor: 'top' | 'bottom';
 }
 
 export interface MapArea {

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {formatHailSize} from '@hail/common/hailText';
+import {formatHailDiameter} from '@hail/common/units';
 import {Card} from 'components/content/Card';
 import {HStack, VStack} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
@@ -26,13 +27,13 @@ export function OutlookGuide(): ReactElement {
         How to read it
       </Text>
       <Text>
-        Colors show the chance of hail of {formatHailSize(1, units)} or larger within {distance} of any spot.
+        Colors show the chance of large hail ({formatHailDiameter(1, units)} or more) within {distance} of any spot.
       </Text>
-      <HStack gap="xs" style={styles.bands}>
+      <HStack wrap gap="xs" style={styles.bands}>
         {PROBABILITY_BANDS.map(({percent, colorName, fill, stroke}) => (
-          <VStack key={percent} accessible aria-label={`${percent}%: ${colorName}`} flex={1} gap="xs">
+          <VStack key={percent} accessible aria-label={`${percent}%: ${colorName}`} gap="xs" style={styles.band}>
             <View style={[styles.swatch, {backgroundColor: fill, borderColor: stroke}]} />
-            <Text variant="smallBold" align="center" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="smallBold" align="center">
               {percent}%
             </Text>
           </VStack>
@@ -48,5 +49,6 @@ export function OutlookGuide(): ReactElement {
 
 const styles = StyleSheet.create({
   bands: {marginVertical: SPACING.xs},
+  band: {flexGrow: 1, minWidth: 40},
   swatch: {height: 16, borderRadius: 4, borderWidth: 1.5},
 });

@@ -4,8 +4,10 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import {MapOverlayButton} from 'components/map/MapOverlay';
-import {RADIUS, SPACING, useColors} from 'theme';
+import {IconButton} from 'components/content/IconButton';
+import {HStack} from 'components/core/Stack';
+import {Text} from 'components/text/Text';
+import {RADIUS, useColors} from 'theme';
 import {useZoomGesture} from './useZoomGesture';
 
 interface ZoomableImageProps {
@@ -24,33 +26,39 @@ export function ZoomableImage({url, label, aspectRatio, onError}: ZoomableImageP
   const {gesture, animatedStyle, isZoomed, toggleZoom} = useZoomGesture(size);
 
   return (
-    <View
-      style={[styles.frame, {aspectRatio, backgroundColor: colors.tone.neutral.background}]}
-      onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}>
-      {!isLoaded && <ActivityIndicator color={colors.primary} />}
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View testID="zoomable-image" style={[StyleSheet.absoluteFill, animatedStyle]}>
-            <Image
-              accessible
-              accessibilityLabel={label}
-              source={url}
-              contentFit="contain"
-              allowDownscaling={false}
-              style={styles.image}
-              onLoad={() => setIsLoaded(true)}
-              onError={onError}
-            />
-          </Animated.View>
-        </View>
-      </GestureDetector>
-      <View style={styles.zoomButton}>
-        <MapOverlayButton
-          icon={isZoomed ? 'remove' : 'add'}
+    <View>
+      <View
+        style={[styles.frame, {aspectRatio, backgroundColor: colors.tone.neutral.background}]}
+        onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}>
+        {!isLoaded && <ActivityIndicator color={colors.primary} />}
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={StyleSheet.absoluteFill}>
+            <Animated.View testID="zoomable-image" style={[styles.image, animatedStyle]}>
+              <Image
+                accessible
+                accessibilityLabel={label}
+                source={url}
+                contentFit="contain"
+                allowDownscaling={false}
+                style={styles.image}
+                onLoad={() => setIsLoaded(true)}
+                onError={onError}
+              />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </View>
+      <HStack gap="sm" justify="space-between">
+        <Text variant="small" isSecondary>
+          Pinch or double-tap to zoom
+        </Text>
+        <IconButton
+          icon={isZoomed ? 'remove-circle-outline' : 'add-circle-outline'}
           label={isZoomed ? 'Zoom out' : 'Zoom in'}
+          size={28}
           onPress={toggleZoom}
         />
-      </View>
+      </HStack>
     </View>
   );
 }
@@ -58,5 +66,4 @@ export function ZoomableImage({url, label, aspectRatio, onError}: ZoomableImageP
 const styles = StyleSheet.create({
   frame: {justifyContent: 'center', borderRadius: RADIUS.card, overflow: 'hidden'},
   image: {flex: 1, pointerEvents: 'none'},
-  zoomButton: {position: 'absolute', top: SPACING.xs, right: SPACING.xs},
 });

@@ -40,7 +40,7 @@ export function PlaybackControls({playback, frameCount, frameTime}: PlaybackCont
       <VStack accessible style={{width: TIME_COLUMN_WIDTH * fontScale}}>
         <MapOverlayText variant="bodyBold">{time}</MapOverlayText>
         <MapOverlayText variant="caption" numberOfLines={1}>
-          {frameStatus === 'pending' ? 'Loading radar…' : age}
+          {frameStatus === 'pending' ? 'Loading…' : age}
         </MapOverlayText>
       </VStack>
       <FrameSlider
@@ -54,6 +54,6 @@ export function PlaybackControls({playback, frameCount, frameTime}: PlaybackCont
 }
 
 const styles = StyleSheet.create({
-  controls: {flexGrow: 1, flexBasis: 280, padding: SPACING.sm, paddingRight: SPACING.md},
+  controls: {flexGrow: 1, flexBasis: 270, padding: SPACING.sm, paddingRight: SPACING.md},
   playButton: {borderRadius: RADIUS.pill, backgroundColor: FIXED_COLORS.onMapOverlay},
 });

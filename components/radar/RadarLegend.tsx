@@ -2,20 +2,21 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 
+import {RADAR_COLORS} from '@hail/common/schemas/radar';
 import {HStack, VStack} from 'components/core/Stack';
 import {MapOverlay, MapOverlayText} from 'components/map/MapOverlay';
 import {FIXED_COLORS, RADIUS, SPACING} from 'theme';
 import type {RadarArea} from './radarAreas';
 
-/** The colors of NOAA's radar_reflectivity style, from 10 to 70 dBZ in steps of 5. */
+/** The bands start at 10, 30, 40 and 55 dBZ. */
 const INTENSITY_BANDS = [
-  {label: 'Light rain', colorNames: 'blue to light green', colors: ['#435FA0', '#5DADCE', '#50D69F', '#0ED414']},
-  {label: 'Moderate', colorNames: 'dark green', colors: ['#0B870F', '#0D6008']},
-  {label: 'Heavy', colorNames: 'yellow to red', colors: ['#FEE101', '#EAB32D', '#FD0000']},
+  {label: 'Light rain', colorNames: 'blue to light green', colors: RADAR_COLORS.slice(0, 4)},
+  {label: 'Moderate', colorNames: 'dark green', colors: RADAR_COLORS.slice(4, 6)},
+  {label: 'Heavy', colorNames: 'yellow to red', colors: RADAR_COLORS.slice(6, 9)},
   {
     label: 'Hail possible',
     colorNames: 'dark red, white or purple',
-    colors: ['#A20F10', '#FEFCFF', '#E374FC', '#AA00FB'],
+    colors: RADAR_COLORS.slice(9),
   },
 ];
 
@@ -25,7 +26,7 @@ export const RadarLegend = memo(function RadarLegend({areas}: {areas: RadarArea[
   return (
     <MapOverlay style={styles.legend}>
       <VStack flex={1} gap="xs">
-        <HStack gap="xs" align="flex-start">
+        <HStack wrap gap="xs">
           {INTENSITY_BANDS.map(({label, colorNames, colors}) => (
             <VStack key={label} accessible aria-label={`${label}: ${colorNames}`} style={styles.band}>
               <HStack style={styles.colorBar}>
@@ -67,12 +68,12 @@ function AreaEntry({area: {label, color, isDashed}}: {area: RadarArea}): ReactEl
 const styles = StyleSheet.create({
   legend: {
     flexGrow: 1,
-    flexBasis: 280,
+    flexBasis: 270,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  band: {flexGrow: 1, flexShrink: 1, gap: 2},
+  band: {flexGrow: 1, gap: 2},
   colorBar: {borderRadius: RADIUS.pill, overflow: 'hidden'},
   swatch: {flex: 1, height: 8},
   areaEntries: {columnGap: SPACING.md},

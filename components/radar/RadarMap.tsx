@@ -8,8 +8,8 @@ import {HStack, VStack} from 'components/core/Stack';
 import {useScreenInsets} from 'components/core/useScreenInsets';
 import {MapOverlayButton} from 'components/map/MapOverlay';
 import {MapStyleToggle} from 'components/map/MapStyleToggle';
-import {findCenterTile, type Tile} from 'components/map/tiles';
-import type {MapStyle} from 'components/map/types';
+import {findCenterTile} from 'components/map/tiles';
+import type {MapCamera, MapStyle} from 'components/map/types';
 import {useStyleLoadTimeout} from 'components/map/useStyleLoadTimeout';
 import {useServices} from 'hooks/useServices';
 import {MIN_TARGET_SIZE, SPACING} from 'theme';
@@ -20,7 +20,8 @@ import {RadarNotice} from './RadarNotice';
 import {useRadarFeatures} from './useRadarFeatures';
 import {useRadarPlayback} from './useRadarPlayback';
 
-const WORLD_TILE: Tile = {x: 0, y: 0, z: 0};
+/** Assumed until the map has reported its camera. */
+const WORLD_CAMERA: MapCamera = {center: {lat: 0, lon: 0}, zoom: 0};
 
 interface RadarMapProps {
   frames: RadarFrame[];
@@ -34,17 +35,18 @@ interface RadarMapProps {
 export function RadarMap({frames, isStale, target, isVisible, onClearTarget, onRetry}: RadarMapProps): ReactElement {
   const {MapView} = useServices();
   const [mapStyle, setMapStyle] = useState<MapStyle>('standard');
-  const [centerTile, setCenterTile] = useState(WORLD_TILE);
+  const [camera, setCamera] = useState(WORLD_CAMERA);
   const [bottomControlsHeight, setBottomControlsHeight] = useState(0);
   const {hasTimedOut, onStyleLoad} = useStyleLoadTimeout(mapStyle);
-  const {bounds, markers, areas, isStormTrackingDelayed} = useRadarFeatures(target, isVisible);
-  const playback = useRadarPlayback(frames, centerTile, isVisible);
+  const {bounds, markers, areas, isStormTrackingDelayed} = useRadarFeatures(target, camera, isVisible);
+  const playback = useRadarPlayback(frames, findCenterTile(camera), isVisible);
   const frame = frames[playback.frameIndex];
 
   const {top, right, bottom, left} = useScreenInsets();
   const mapInsets = useMemo(
     () => ({
-      top: top + MIN_TARGET_SIZE + 2 * SPACING.sm,
+      // The extra space is for the label above the northernmost pin.
+      top: top + MIN_TARGET_SIZE + 2 * SPACING.sm + SPACING.xl,
       right: right + SPACING.sm,
       bottom: bottom + bottomControlsHeight + 2 * SPACING.sm,
       left: left + SPACING.sm,
@@ -70,7 +72,7 @@ export function RadarMap({frames, isStale, target, isVisible, onClearTarget, onR
         markers={markers}
         areas={areas}
         radarLayers={playback.layers}
-        onCameraIdle={camera => setCenterTile(findCenterTile(camera))}
+        onCameraIdle={setCamera}
         onStyleLoad={onStyleLoad}
       />
       <View style={[styles.controls, styles.passThrough, {top, right, bottom, left}]}>

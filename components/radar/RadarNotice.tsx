@@ -15,17 +15,13 @@ export function RadarNotice({
   isStormTrackingDelayed,
 }: RadarNoticeProps): ReactElement | null {
   if (isFrameMissing) {
-    return (
-      <Notice tone="warning" title="No radar image for this time" message="An empty map doesn’t mean clear skies." />
-    );
+    return <Notice tone="warning" title="No radar image for this time" />;
   }
   if (isRadarDelayed) {
-    return (
-      <Notice tone="warning" icon="time" title="Radar is delayed" message="Storms may have moved or formed since." />
-    );
+    return <Notice tone="warning" icon="time" title="Radar is delayed" />;
   }
   if (isStormTrackingDelayed) {
-    return <Notice tone="warning" icon="time" title="Hail tracking is delayed" message="Storm paths may be missing." />;
+    return <Notice tone="warning" icon="time" title="Hail tracking is delayed" />;
   }
   return null;
 }

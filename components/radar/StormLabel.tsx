@@ -14,7 +14,7 @@ export function StormLabel({storm: {hailProb, sizeIn}}: {storm: Storm}): ReactEl
       accessible
       role="img"
       aria-label={sizeName ? `${description}, up to ${sizeName} size` : description}
-      style={{paddingBottom: SPACING.xs}}>
+      style={{paddingTop: SPACING.xs}}>
       <MapLabel icon="thunderstorm" text={sizeName ? `Hail ${hailProb}% · ${sizeName}` : `Hail ${hailProb}%`} />
     </View>
   );

@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {shallow} from 'zustand/shallow';
 
-import type {MapBounds, MapMarker} from 'components/map/types';
+import type {MapBounds, MapCamera, MapMarker} from 'components/map/types';
 import {useAlerts} from 'hooks/useAlerts';
 import {useLocations} from 'hooks/useLocations';
 import {useNow} from 'hooks/useNow';
@@ -29,7 +29,7 @@ function useStableBounds(bounds: MapBounds, target: RadarTarget): MapBounds {
 }
 
 /** Returns what the radar map shows besides the radar: saved locations, tracked storms and alert polygons. */
-export function useRadarFeatures(target: RadarTarget, isVisible: boolean): RadarFeatures {
+export function useRadarFeatures(target: RadarTarget, camera: MapCamera, isVisible: boolean): RadarFeatures {
   const locations = useLocations().data;
   const alerts = useAlerts().data?.alerts;
   const stormList = useStorms(isVisible);
@@ -37,15 +37,17 @@ export function useRadarFeatures(target: RadarTarget, isVisible: boolean): Radar
   const now = useNow();
 
   const bounds = useStableBounds(computeRadarBounds(target, locations ?? [], alerts ?? []), target);
-  const features = useMemo(() => {
-    const storms = listCurrentStorms(stormList.data, now);
-    return {
-      markers: [...buildStormMarkers(storms), ...buildLocationMarkers(locations ?? [])],
-      areas: [...buildAlertAreas(alerts ?? [], severityColors, now), ...buildStormAreas(storms)],
-    };
-  }, [stormList.data, locations, alerts, severityColors, now]);
+  const storms = useMemo(() => listCurrentStorms(stormList.data, now), [stormList.data, now]);
+  const markers = useMemo(
+    () => [...buildStormMarkers(storms, camera), ...buildLocationMarkers(locations ?? [], camera)],
+    [storms, camera, locations],
+  );
+  const areas = useMemo(
+    () => [...buildAlertAreas(alerts ?? [], severityColors, now), ...buildStormAreas(storms)],
+    [alerts, severityColors, now, storms],
+  );
 
   const isStormTrackingDelayed =
     stormList.isOffline || stormList.status === 'error' || stormList.data?.isStale === true;
-  return {...features, bounds, isStormTrackingDelayed};
+  return {bounds, markers, areas, isStormTrackingDelayed};
 }

@@ -66,6 +66,25 @@ describe('adding a location', () => {
     expect(screen.queryByText('Outside coverage')).toBeNull();
   });
 
+  test('zooms in on a pin that was dropped on the national map', async () => {
+    await renderEditor(createTestPhone());
+    await runAndSettle(() => getMapProps().onCameraIdle({center: WICHITA, zoom: 2}));
+
+    await dropPin(WICHITA);
+
+    expect(getMapProps().bounds).toMatchObject({south: expect.closeTo(37.24), north: expect.closeTo(38.14)});
+  });
+
+  test('keeps the camera when the pin is dropped at street level', async () => {
+    await renderEditor(createTestPhone());
+    await runAndSettle(() => getMapProps().onCameraIdle({center: WICHITA, zoom: 14}));
+    const {bounds} = getMapProps();
+
+    await dropPin(WICHITA);
+
+    expect(getMapProps().bounds).toBe(bounds);
+  });
+
   test('asks for a name and a position when both are missing', async () => {
     await renderEditor(createTestPhone());
 

@@ -121,7 +121,7 @@ describe('playback', () => {
     await advanceTime(3000);
 
     expect(getVisibleFrameTime()).toBe(FRAME_TIMES[0]);
-    expect(screen.getByText('Loading radar…')).toBeOnTheScreen();
+    expect(screen.getByText('Loading…')).toBeOnTheScreen();
   });
 });
 
@@ -130,6 +130,8 @@ describe('map content', () => {
 
   test('labels the saved locations, the tracked storms and the warning polygons', async () => {
     await renderRadar(createTestPhone({locations: [buildLocation()], storms: [buildStorm()], alerts: [buildAlert()]}));
+
+    await runAndSettle(() => getMapProps().onCameraIdle({center: buildLocation(), zoom: 7}));
 
     expect(screen.getByLabelText('Pin for Home')).toBeOnTheScreen();
     expect(screen.getByLabelText('Storm with a 70% chance of hail, up to golf ball size')).toBeOnTheScreen();
@@ -202,7 +204,7 @@ describe('missing data', () => {
 
   test('shows the placeholder when the base map has not loaded after 15 seconds', async () => {
     const phone = createTestPhone();
-    phone.services.MapView = () => null;
+    phone.services.MapView = jest.fn();
     await renderRadar(phone);
 
     await advanceTime(15_000);

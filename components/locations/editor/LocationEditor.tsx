@@ -66,7 +66,7 @@ export function LocationEditor({location, isFinished, onFinish}: LocationEditorP
               alwaysBounceVertical={false}
               style={isLandscape ? styles.formBesideMap : styles.formUnderMap}
               contentContainerStyle={styles.formContent}>
-              <PinStatus hasPosition={form.position !== null} placement={placement} errorMessage={form.errorMessage} />
+              <PinStatus form={form} placement={placement} />
               <TextField
                 control={form.control}
                 name="name"
@@ -103,7 +103,8 @@ export function LocationEditor({location, isFinished, onFinish}: LocationEditorP
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   formBesideMap: {flex: 1},
-  formUnderMap: {flexGrow: 0},
+  // With large text the form scrolls, so that the map stays visible.
+  formUnderMap: {flexGrow: 0, maxHeight: '65%'},
   formContent: {gap: SPACING.md},
   saveButton: {flexGrow: 1},
 });

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import type {Position} from '@hail/common/schemas/primitives';
@@ -18,11 +18,12 @@ const MIN_MAP_HEIGHT = 160;
 export function PinMap({position, placement}: {position: Position | null; placement: PinPlacement}): ReactElement {
   const {MapView} = useServices();
   const colors = useColors();
+  const [cameraZoom, setCameraZoom] = useState(0);
   const {hasTimedOut, onStyleLoad} = useStyleLoadTimeout('standard');
 
   function handlePress(pressedPosition: Position): void {
     Keyboard.dismiss();
-    placement.moveToMapPosition(pressedPosition);
+    placement.moveToMapPosition(pressedPosition, cameraZoom);
   }
 
   return (
@@ -33,8 +34,9 @@ export function PinMap({position, placement}: {position: Position | null; placem
           mapStyle="standard"
           bounds={placement.bounds}
           insets={MAP_INSETS}
-          markers={position ? [{id: 'pin', position, content: <MapPin />, allowOverlap: true}] : []}
+          markers={position ? [{id: 'pin', position, content: <MapPin />, anchor: 'bottom'}] : []}
           onPress={handlePress}
+          onCameraIdle={({zoom}) => setCameraZoom(zoom)}
           onStyleLoad={onStyleLoad}
         />
       </View>

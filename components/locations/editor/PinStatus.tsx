@@ -3,21 +3,17 @@ import type {ReactElement} from 'react';
 import {Notice} from 'components/content/Notice';
 import {Text} from 'components/text/Text';
 import {useServices} from 'hooks/useServices';
+import type {LocationForm} from './useLocationForm';
 import type {PinPlacement} from './usePinPlacement';
 
-interface PinStatusProps {
-  hasPosition: boolean;
-  placement: PinPlacement;
-  errorMessage: string | undefined;
-}
-
 /** Says what is wrong with the position, or else what to do next. */
-export function PinStatus({hasPosition, placement, errorMessage}: PinStatusProps): ReactElement {
+export function PinStatus({form, placement}: {form: LocationForm; placement: PinPlacement}): ReactElement {
   const {links} = useServices();
   const {deviceStatus, searchLabel} = placement;
 
-  if (errorMessage !== undefined) {
-    return <Notice tone="error" title={errorMessage} />;
+  if (form.errorMessage !== undefined) {
+    const advice = form.isOutsideCoverage ? 'Choose a spot in the US or its territories.' : undefined;
+    return <Notice tone="error" title={form.errorMessage} message={advice} />;
   }
   if (deviceStatus === 'denied') {
     return (
@@ -44,7 +40,7 @@ export function PinStatus({hasPosition, placement, errorMessage}: PinStatusProps
   }
   return (
     <Text variant="small" isSecondary>
-      {hasPosition ? 'Tap the map to move the pin.' : 'Search, use your location, or tap the map to drop a pin.'}
+      {form.position ? 'Tap the map to move the pin.' : 'Search, use your location, or tap the map to drop a pin.'}
     </Text>
   );
 }

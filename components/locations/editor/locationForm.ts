@@ -11,5 +11,5 @@ export const locationFormSchema = z.object({
 
 /** Returns the part of a search result's `label` before the state, shortened to a valid name. */
 export function suggestLocationName(label: string): string {
-  return [...label.replace(/,[^,]*$/, '')].slice(0, MAX_LOCATION_NAME_LENGTH).join('');
+  return [...label.replace(/, [A-Z]{2}\b.*/, '')].slice(0, MAX_LOCATION_NAME_LENGTH).join('');
 }

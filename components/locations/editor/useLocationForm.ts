@@ -11,11 +11,12 @@ import type {SavedLocation} from 'network/edits/applyEdits';
 import {hasErrorCode} from 'network/errors';
 import {locationFormSchema, suggestLocationName} from './locationForm';
 
-interface LocationForm {
+export interface LocationForm {
   control: Control<z.input<typeof locationFormSchema>, unknown, z.output<typeof locationFormSchema>>;
   position: Position | null;
   /** A missing or refused position, or a refused save. The name field shows its own errors. */
   errorMessage: string | undefined;
+  isOutsideCoverage: boolean;
   isDirty: boolean;
   isSaving: boolean;
   setPosition: (position: Position) => void;
@@ -62,6 +63,7 @@ export function useLocationForm(location: SavedLocation | undefined, onSaved: ()
     control,
     position: positionField.value,
     errorMessage: error ? describeError(error) : positionState.error?.message,
+    isOutsideCoverage: hasErrorCode(error, 'outside_coverage'),
     isDirty: formState.isDirty,
     isSaving: save.isPending,
     setPosition,

@@ -10,6 +10,9 @@ import type {PositionResult} from 'services/types';
 
 /** Wide enough to include most addresses around the center of a town or ZIP code. */
 const PIN_MARGIN_KM = 4;
+/** Below this zoom a fingertip covers more than a hail swath, so a press zooms in for the user to correct the pin. */
+const MIN_PRECISE_ZOOM = 6;
+const IMPRECISE_PIN_MARGIN_KM = 50;
 
 export interface PinPlacement {
   bounds: MapBounds;
@@ -17,12 +20,12 @@ export interface PinPlacement {
   searchLabel: string | undefined;
   /** The state of the request for the device's position, until the pin moves. */
   deviceStatus: PositionResult['status'] | 'pending' | undefined;
-  moveToMapPosition: (position: Position) => void;
+  moveToMapPosition: (position: Position, cameraZoom: number) => void;
   moveToSearchResult: (result: GeocodeResult) => void;
   moveToDevicePosition: () => void;
 }
 
-/** The three ways to set a position. Each calls `onChange`; all but a press on the map also move the camera. */
+/** The three ways to set a position. Each calls `onChange`. */
 export function usePinPlacement(
   initialPosition: Position | undefined,
   onChange: (position: Position) => void,
@@ -44,6 +47,13 @@ export function usePinPlacement(
     setBounds(framePositions([position], PIN_MARGIN_KM));
   }
 
+  function moveToMapPosition(position: Position, cameraZoom: number): void {
+    movePin(position);
+    if (cameraZoom < MIN_PRECISE_ZOOM) {
+      setBounds(framePositions([position], IMPRECISE_PIN_MARGIN_KM));
+    }
+  }
+
   function moveToSearchResult({label, ...position}: GeocodeResult): void {
     movePinAndCamera(position);
     setSearchLabel(label);
@@ -60,5 +70,5 @@ export function usePinPlacement(
   }
 
   const deviceStatus = deviceRequest.isPending ? 'pending' : deviceRequest.data?.status;
-  return {bounds, searchLabel, deviceStatus, moveToMapPosition: movePin, moveToSearchResult, moveToDevicePosition};
+  return {bounds, searchLabel, deviceStatus, moveToMapPosition, moveToSearchResult, moveToDevicePosition};
 }

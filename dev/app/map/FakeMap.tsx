@@ -5,7 +5,7 @@ import {useDebouncedCallback} from 'use-debounce';
 
 import type {MapBounds, MapViewProps, Point, Size} from 'components/map/types';
 import {MapCanvas} from './MapCanvas';
-import {fitViewport, getZoom, panViewport, toPosition, zoomViewport, type Viewport} from './viewport';
+import {fitViewport, getZoom, panViewport, resizeViewport, toPosition, zoomViewport, type Viewport} from './viewport';
 import {ZoomButtons} from './ZoomButtons';
 
 const CAMERA_IDLE_DELAY_MS = 200;
@@ -40,10 +40,7 @@ function InteractiveMap({
   // A gesture overrides the fitted viewport until `bounds` changes.
   const [override, setOverride] = useState<{bounds: MapBounds; viewport: Viewport}>();
   const viewport = useMemo(
-    () =>
-      override?.bounds === bounds
-        ? {...override.viewport, width: size.width, height: size.height}
-        : fitViewport(bounds, size, insets),
+    () => (override?.bounds === bounds ? resizeViewport(override.viewport, size) : fitViewport(bounds, size, insets)),
     [override, bounds, size, insets],
   );
   const centerPoint = {x: size.width / 2, y: size.height / 2};
@@ -54,7 +51,10 @@ function InteractiveMap({
   useEffect(() => reportCamera(viewport), [reportCamera, viewport]);
 
   function updateViewport(update: (current: Viewport) => Viewport): void {
-    setOverride(current => ({bounds, viewport: update(current?.bounds === bounds ? current.viewport : viewport)}));
+    setOverride(current => ({
+      bounds,
+      viewport: update(current?.bounds === bounds ? resizeViewport(current.viewport, size) : viewport),
+    }));
   }
 
   function zoomAt(focalPoint: Point, factor: number): void {

@@ -7,9 +7,8 @@ import {BaseMap} from './BaseMap';
 import {buildAreaPath} from './outlines';
 import {RadarTiles} from './RadarTiles';
 import {TownLabels} from './TownLabels';
-import {layOutLabels, type Viewport} from './viewport';
+import {projectItems, type Viewport} from './viewport';
 
-const MARKER_COLLISION_SIZE = {width: 70, height: 30};
 const MARKER_BOX_WIDTH = 300;
 
 type Props = Pick<MapViewProps, 'mapStyle' | 'markers' | 'areas' | 'radarLayers'> & {viewport: Viewport};
@@ -46,8 +45,14 @@ export function MapCanvas({viewport, mapStyle, markers, areas, radarLayers}: Pro
           );
         })}
       </Svg>
-      {layOutLabels(viewport, markers, MARKER_COLLISION_SIZE).map(({id, x, y, content}) => (
-        <View key={id} style={[styles.marker, {left: x - MARKER_BOX_WIDTH / 2, bottom: viewport.height - y}]}>
+      {projectItems(viewport, markers).map(({id, x, y, anchor, content}) => (
+        <View
+          key={id}
+          style={[
+            styles.marker,
+            {left: x - MARKER_BOX_WIDTH / 2},
+            anchor === 'top' ? {top: y} : {bottom: viewport.height - y},
+          ]}>
           {content}
         </View>
       ))}

@@ -1,8 +1,9 @@
 import {memo, type ReactElement} from 'react';
 import {Circle, G, Text} from 'react-native-svg';
 
+import {removeOverlaps} from 'components/map/removeOverlaps';
 import towns from './data/towns.json';
-import {layOutLabels, type Viewport} from './viewport';
+import {projectItems, type Viewport} from './viewport';
 
 /** Most populous first, so that the larger of two adjacent towns gets the label. */
 const TOWNS = towns.map(({name, ...position}) => ({name, position}));
@@ -18,7 +19,7 @@ export const TownLabels = memo(function TownLabels({
   const [textColor, haloColor] = isOnImagery ? ['#FFFFFF', '#1A2416'] : ['#454A54', '#FFFFFF'];
   return (
     <G>
-      {layOutLabels(viewport, TOWNS, LABEL_SIZE).map(({name, position, x, y}) => {
+      {removeOverlaps(projectItems(viewport, TOWNS), LABEL_SIZE).map(({name, position, x, y}) => {
         const textProps = {x, y: y + 15, fontFamily: 'sans-serif', fontSize: 11, textAnchor: 'middle'} as const;
         return (
           <G key={`${position.lat},${position.lon}`} fill={textColor}>

@@ -1,8 +1,7 @@
 import type {Position} from '@hail/common/schemas/primitives';
-import {projectPosition, wrapLongitude} from 'components/map/mercator';
+import {projectPosition, WORLD_SIZE_AT_ZOOM_0, wrapLongitude} from 'components/map/mercator';
 import type {MapBounds, MapInsets, Point, Size} from 'components/map/types';
 
-const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MIN_WORLD_SIZE = WORLD_SIZE_AT_ZOOM_0;
 const MAX_WORLD_SIZE = WORLD_SIZE_AT_ZOOM_0 * 2 ** 12;
 
@@ -42,6 +41,14 @@ export function panViewport(viewport: Viewport, offset: Point): Viewport {
   return {...viewport, left: viewport.left - offset.x, top: viewport.top - offset.y};
 }
 
+/** Keeps the position at the center there. */
+export function resizeViewport(viewport: Viewport, {width, height}: Size): Viewport {
+  return panViewport(
+    {...viewport, width, height},
+    {x: (width - viewport.width) / 2, y: (height - viewport.height) / 2},
+  );
+}
+
 /** Scales the world by `factor`, keeping the position under `focalPoint` there. */
 export function zoomViewport(viewport: Viewport, factor: number, focalPoint: Point): Viewport {
   const worldSize = clampWorldSize(viewport.worldSize * factor);
@@ -66,21 +73,10 @@ export function toPosition({left, top, worldSize}: Viewport, {x, y}: Point): Pos
   };
 }
 
-/** Adds screen points to the items inside `viewport`, dropping those whose label would overlap an earlier item's. */
-export function layOutLabels<Item extends {position: Position; allowOverlap?: boolean}>(
-  viewport: Viewport,
-  items: Item[],
-  labelSize: Size,
-): (Item & Point)[] {
-  const visibleItems: (Item & Point)[] = [];
-  for (const item of items) {
+/** Returns the items inside `viewport`, each with its screen point. */
+export function projectItems<Item extends {position: Position}>(viewport: Viewport, items: Item[]): (Item & Point)[] {
+  return items.flatMap(item => {
     const {x, y} = toScreenPoint(viewport, item.position);
-    const isInside = x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
-    const isOverlapping = (other: Point): boolean =>
-      Math.abs(other.x - x) < labelSize.width && Math.abs(other.y - y) < labelSize.height;
-    if (isInside && (item.allowOverlap || !visibleItems.some(isOverlapping))) {
-      visibleItems.push({...item, x, y});
-    }
-  }
-  return visibleItems;
+    return x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height ? [{...item, x, y}] : [];
+  });
 }
