@@ -20,8 +20,8 @@ test('limits the labels to the 20 storms nearest to the camera', () => {
 
 test.each([
   [4, ['Home']],
-  [9, ['Home', 'Work']],
-])('at zoom %d, of two pins 20 km apart, shows the names %j', (zoom, expectedNames) => {
+  [9, ['Work', 'Home']],
+])('at zoom %d, of two pins 20 km apart, draws the names %j, from north to south', (zoom, expectedNames) => {
   const locations = [buildLocation({name: 'Home', ...center}), buildLocation({name: 'Work', lat: 35.18, lon: -97})];
 
   const pins = buildLocationMarkers(locations, {center, zoom}).map(({content}) => content.props);

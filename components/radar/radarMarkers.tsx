@@ -22,11 +22,13 @@ function computeOffset(position: Position, camera: MapCamera): Point {
   return {x: (point.x - center.x) * worldSize, y: (point.y - center.y) * worldSize};
 }
 
-/** Returns a pin for each location. Where names would overlap, the earlier location keeps its name and is on top. */
+/** Returns a pin for each location. Where names would overlap, the earlier location keeps its name. */
 export function buildLocationMarkers(locations: SavedLocation[], camera: MapCamera): MapMarker[] {
   const pins = locations.map(location => ({location, ...computeOffset(location, camera)}));
   const namedLocations = removeOverlaps(pins, LABEL_SIZE).map(({location}) => location);
   const unnamedLocations = locations.filter(location => !namedLocations.includes(location));
+  // A name is above its pin, so drawing from north to south leaves every name uncovered.
+  namedLocations.sort((first, second) => second.lat - first.lat);
   return [...unnamedLocations, ...namedLocations].map(location => ({
     id: location.id,
     position: location,
