@@ -1,7 +1,7 @@
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
 
-import {MINUTE_MS, SECOND_MS} from '@hail/common/durations';
+import {MINUTE_MS} from '@hail/common/durations';
 import type {FakeProbSevere} from './FakeProbSevere';
 import {renderRadarImage} from './radarImage';
 
@@ -39,10 +39,10 @@ export class FakeRadar {
     private readonly probSevere: FakeProbSevere,
   ) {}
 
-  /** Oldest first. A change of the storms shifts every time by a second, so that no cached tile outlives it. */
+  /** Oldest first. A change of the storms starts a new series of times, so that no cached tile outlives it. */
   listScanTimes(): Date[] {
-    const shiftMs = this.probSevere.changeCount * SECOND_MS;
-    const newestMs = Math.floor((this.getNow().getTime() + shiftMs) / SCAN_INTERVAL_MS) * SCAN_INTERVAL_MS - shiftMs;
+    const nowMs = this.getNow().getTime();
+    const newestMs = nowMs - ((nowMs - this.probSevere.changedAt.getTime()) % SCAN_INTERVAL_MS);
     return Array.from({length: SCAN_COUNT}, (_, index) => new Date(newestMs - index * SCAN_INTERVAL_MS)).reverse();
   }
 

@@ -40,7 +40,7 @@ test.for([
   {scenario: 'hailForecast', hailRisk: 'imminent', pushCount: 1},
   {scenario: 'approachingStorm', hailRisk: 'imminent', pushCount: 1},
 ])(
-  'scenario $scenario gives risk $hailRisk and $pushCount push',
+  'scenario $scenario gives risk $hailRisk and its push count',
   async ({scenario, hailRisk, pushCount}, {devServer, dev}) => {
     const client = await signIn(devServer, 'owner');
     await registerDevice(client);
@@ -59,6 +59,16 @@ test('starts a scenario at the first location of the signed-in account', async (
   await client.post('/dev/scenario', {scenario: 'tornadoWarning'});
 
   expect(await listLocations(client)).toMatchObject([{activeAlertCount: 1}]);
+});
+
+test('lists a newer radar frame after a scenario change', async ({devServer}) => {
+  const client = await signIn(devServer, 'owner');
+  const fetchNewestTimeMs = async () => Date.parse((await client.get('/radar/frames')).data.frames.at(-1).time);
+  const previousTimeMs = await fetchNewestTimeMs();
+
+  await client.post('/dev/scenario', {scenario: 'approachingStorm'});
+
+  expect(await fetchNewestTimeMs()).toBeGreaterThan(previousTimeMs);
 });
 
 test('delivers no push event to the device for a failed send', async ({devServer, dev}) => {
