@@ -1,6 +1,7 @@
 import {expect as playwrightExpect, type Browser, type Page} from '@playwright/test';
 
 import type {TestLogin} from '@hail/dev/control/schemas';
+import type {DevContext} from '@hail/dev/server/devContext';
 import {buildPreviewUrl} from '@hail/dev/server/devServer';
 import {test as devServerTest} from '@hail/dev/server/devServerTest';
 import {signInTestLogin} from '@hail/dev/server/testLogins';
@@ -9,11 +10,17 @@ import {ACTION_TIMEOUT_MS, launchChromium, openPage} from './chromium';
 interface FlowFixtures {
   browser: Browser;
   page: Page;
-  /** Opens a new installation of the app in `page`, signed in as `login` if given. */
+  /** Opens the app in `page`. With `login`, resolves when the app is signed in and can receive pushes. */
   openApp: (login?: TestLogin) => Promise<void>;
 }
 
 export const expect = playwrightExpect.configure({timeout: ACTION_TIMEOUT_MS});
+
+async function waitForDeviceRegistration({context}: DevContext): Promise<void> {
+  await expect
+    .poll(() => context.database.selectFrom('devices').select('id').execute(), {intervals: [50]})
+    .toHaveLength(1);
+}
 
 /** Vitest's `test` with a dev server and a Chromium page. An uncaught error in the page fails the test. */
 export const test = devServerTest.extend<FlowFixtures>({
@@ -25,18 +32,22 @@ export const test = devServerTest.extend<FlowFixtures>({
     },
     {scope: 'file'},
   ],
-  page: async ({browser}, provide) => {
+  page: async ({browser, task}, provide) => {
     const page = await openPage(browser);
     await provide(page);
+    if (task.result?.state === 'fail') {
+      console.error(`The page at the failure:\n${await page.locator('body').ariaSnapshot()}`);
+    }
     const pageErrors = await page.pageErrors({filter: 'all'});
     await page.close();
     expect(pageErrors).toEqual([]);
   },
-  openApp: ({devServer, appOrigin, page}, provide) =>
+  openApp: ({devServer, dev, appOrigin, page}, provide) =>
     provide(async login => {
-      if (login !== undefined) {
-        await signInTestLogin(devServer.dev, login);
-      }
       await page.goto(buildPreviewUrl(appOrigin, devServer.url));
+      if (login !== undefined) {
+        await signInTestLogin(dev, login);
+        await waitForDeviceRegistration(dev);
+      }
     }),
 });

@@ -2,8 +2,10 @@ import {randomUUID} from 'node:crypto';
 
 import {afterAll, beforeAll, expect, test} from 'vitest';
 
+import {testLoginSchema} from '@hail/dev/control/schemas';
 import {extractSignInToken} from '@hail/dev/mail/signInToken';
 import {buildAlertFeature, buildSquare} from '@hail/dev/noaa/alertFeature';
+import {getTestLoginEmail, TEST_OWNER_CODE} from '@hail/dev/server/testLogins';
 import {FakeStoreClient} from '@hail/dev/stores/FakeStoreClient';
 import {NORMAN} from '@hail/dev/testing/positions';
 import {insertOwnerCodes} from '@hail/server/accounts/ownerCodes';
@@ -65,6 +67,26 @@ test('grants nothing for a purchase of the fake store', async () => {
   await sendRequest(sessionToken, 'POST', '/billing/purchases', {store: 'appStore', purchaseToken});
 
   expect((await sendRequest(sessionToken, 'GET', '/locations')).status).toBe(403);
+});
+
+test.for([
+  ['GET', '/'],
+  ['GET', '/dev/state'],
+  ['POST', '/dev/sign-in', {login: 'owner'}],
+])('answers 404 on the control route %s %s', async ([method, path, body]) => {
+  expect((await sendRequest('', method, path, body)).status).toBe(404);
+});
+
+test.for(testLoginSchema.options)('grants nothing to the e-mail address of the %s test login', async login => {
+  const sessionToken = await signInByMail(getTestLoginEmail(login));
+
+  expect((await sendRequest(sessionToken, 'GET', '/locations')).status).toBe(403);
+});
+
+test('answers 404 for the owner code of the dev server', async () => {
+  const sessionToken = await signInByMail('claimant@example.com');
+
+  expect((await sendRequest(sessionToken, 'POST', '/owner/claim', TEST_OWNER_CODE)).status).toBe(404);
 });
 
 test('exits with code 0 on SIGTERM', async () => {

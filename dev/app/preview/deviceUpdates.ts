@@ -44,7 +44,6 @@ export async function pollDeviceUpdates(
   const url = `${services.apiUrl}/dev/device/poll`;
   while (!signal.aborted) {
     const isForeground = AppState.currentState === 'active';
-    services.foreground.set(isForeground);
     // Each event is delivered once, so a hidden browser tab must not poll. A poll fails while the server restarts.
     const response = isForeground && (await axios.post<DeviceUpdate>(url, {}).catch(() => null));
     if (response) {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
-import {Dimensions, Linking} from 'react-native';
+import {AppState, Dimensions, Linking} from 'react-native';
 
 import type {PurchaseRequest} from '@hail/common/schemas/billing';
 import {showToast} from 'components/content/toast';
@@ -60,6 +60,7 @@ export function createPreviewServices(apiUrl: string): PreviewServices {
   // With a constant token the server sees one device, across reloads and accounts.
   fakes.push.token = {platform: 'ios', pushToken: 'preview-device'};
   fakes.locale.timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  AppState.addEventListener('change', state => fakes.foreground.set(state === 'active'));
   return {
     ...fakes,
     storage: AsyncStorage,
