@@ -8,6 +8,7 @@ import {useNow} from 'hooks/useNow';
 import {useTimeZone} from 'hooks/useTimeZone';
 import {SPACING} from 'theme';
 import {formatZonedTime} from 'utils/formatTime';
+import {isAlertActive} from './alertStatus';
 
 function FactRow({label, value}: {label: string; value: string}): ReactElement {
   return (
@@ -37,7 +38,7 @@ export function AlertFacts({alert}: {alert: Alert}): ReactElement {
         value={formatZonedTime(alert.onset, now, timeZone)}
       />
       <FactRow
-        label={new Date(alert.expires) > now ? 'Expires' : 'Expired'}
+        label={isAlertActive(alert, now) ? 'Expires' : 'Scheduled end'}
         value={formatZonedTime(alert.expires, now, timeZone)}
       />
     </ListSection>

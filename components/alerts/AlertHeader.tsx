@@ -12,6 +12,7 @@ import {useUnits} from 'hooks/useUnits';
 import {FIXED_COLORS, useColors} from 'theme';
 import {summarizeNames} from 'utils/summarizeNames';
 import {describeAlertTiming, isAlertActive} from './alertStatus';
+import {EventTitle} from './EventTitle';
 
 const SOURCE_LABELS: Record<Alert['source'], string> = {
   nws: 'National Weather Service',
@@ -40,9 +41,9 @@ export function AlertHeader({alert, locationNames}: {alert: Alert; locationNames
       <Text variant="overline" color={FIXED_COLORS.secondaryOnNavy}>
         {SOURCE_LABELS[alert.source]}
       </Text>
-      <Text variant="title" role="heading" color={FIXED_COLORS.onNavy}>
+      <EventTitle variant="title" role="heading" color={FIXED_COLORS.onNavy}>
         {alert.event}
-      </Text>
+      </EventTitle>
       {locationNames.length > 0 && <HeaderLine icon="location" text={summarizeNames(locationNames)} />}
       <HeaderLine icon="time" text={describeAlertTiming(alert, units, now, timeZone)} />
       {alert.source === 'nws' && alert.maxHailSizeIn !== null && alert.maxHailSizeIn > 0 && (

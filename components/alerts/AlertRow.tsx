@@ -15,6 +15,7 @@ import {SPACING, useColors} from 'theme';
 import {formatZonedTime} from 'utils/formatTime';
 import {summarizeNames} from 'utils/summarizeNames';
 import {describeAlertTiming, isAlertActive} from './alertStatus';
+import {EventTitle} from './EventTitle';
 
 interface AlertRowProps {
   alert: Alert;
@@ -37,6 +38,7 @@ export function AlertRow({alert, locationNames, onPress}: AlertRowProps): ReactE
       <Card isPadded={false}>
         <HStack gap="md" style={{paddingRight: SPACING.md}}>
           <View
+            testID="severity-bar"
             style={{
               alignSelf: 'stretch',
               width: 8,
@@ -45,7 +47,7 @@ export function AlertRow({alert, locationNames, onPress}: AlertRowProps): ReactE
             }}
           />
           <VStack flex={1} gap="xs" style={{paddingVertical: SPACING.md}}>
-            <Text variant={isActive ? 'heading' : 'bodyBold'}>{alert.event}</Text>
+            <EventTitle variant={isActive ? 'heading' : 'bodyBold'}>{alert.event}</EventTitle>
             {locationNames.length > 0 && (
               <Text variant={isActive ? 'bodyBold' : 'small'}>{summarizeNames(locationNames)}</Text>
             )}

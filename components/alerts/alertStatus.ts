@@ -13,7 +13,6 @@ export function isAlertActive(alert: Alert, now: Date): boolean {
 
 /** Returns when the hazard applies, such as "Until 3:40 PM CDT" or "Storm arriving in about 25 min". */
 export function describeAlertTiming(alert: Alert, units: Units, now: Date, timeZone: string): string {
-  const end = formatZonedTime(alert.expires, now, timeZone);
   if (!isAlertActive(alert, now)) {
     // The time of a cancellation is unknown, and `expires` is later than it.
     return 'No longer in effect';
@@ -21,6 +20,7 @@ export function describeAlertTiming(alert: Alert, units: Units, now: Date, timeZ
   if (alert.hailReason !== null) {
     return describeCachedHailReason(alert.hailReason, units, now, timeZone);
   }
+  const end = formatZonedTime(alert.expires, now, timeZone);
   return new Date(alert.onset) > now
     ? `From ${formatZonedTime(alert.onset, now, timeZone)} until ${end}`
     : `Until ${end}`;

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import type {Units} from '@hail/common/schemas/accounts';
 import {Card} from 'components/content/Card';
@@ -14,6 +14,9 @@ import {useUnits} from 'hooks/useUnits';
 import {FONTS, SPACING, useColors} from 'theme';
 import {BADGE_BY_RISK, getRiskColors, HailRiskBadge} from './HailRiskBadge';
 import type {ActiveAlert, LocationStatus} from './locationStatus';
+
+/** With less room than this for the name, the temperature moves below it. */
+const MIN_NAME_WIDTH = 150;
 
 /** Returns the count, with the most urgent event that the warning band does not already name. */
 function describeAlerts({alerts, warning, alertCountText}: LocationStatus): string {
@@ -53,14 +56,15 @@ export function LocationCard({status, ...props}: {status: LocationStatus} & Touc
   const colors = useColors();
   const units = useUnits();
   const {name, warning, reason, explanation, alerts, conditions} = status;
+  const {fontScale} = useWindowDimensions();
   const hasAlerts = alerts.length > 0;
   return (
-    <Touchable aria-label={buildAccessibilityLabel(status, units)} {...props}>
+    <Touchable aria-label={buildAccessibilityLabel(status, units)} pressedStyle={styles.pressed} {...props}>
       <Card isPadded={false} stripColor={warning ? undefined : getRiskColors(status, colors).background}>
         {warning && <WarningBand warning={warning} />}
         <VStack gap="sm" style={styles.body}>
-          <HStack gap="md" justify="space-between" align="flex-start">
-            <VStack flex={1} gap="sm">
+          <HStack gap="md" justify="space-between" align="flex-start" wrap>
+            <VStack gap="sm" style={{flexBasis: MIN_NAME_WIDTH * fontScale, flexGrow: 1, flexShrink: 1}}>
               <Text variant="heading">{name}</Text>
               <HailRiskBadge status={status} />
             </VStack>
@@ -90,5 +94,7 @@ export function LocationCard({status, ...props}: {status: LocationStatus} & Touc
 const styles = StyleSheet.create({
   band: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
   body: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  // The default pressed state is translucent, and it would last for the whole of a drag.
+  pressed: {transform: [{scale: 0.98}]},
   temperature: {fontFamily: FONTS.regular, flexShrink: 0},
 });

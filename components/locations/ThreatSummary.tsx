@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import type {RootNavigation} from 'routes';
+import {EventTitle} from 'components/alerts/EventTitle';
 import {Notice} from 'components/content/Notice';
 import {Icon} from 'components/core/Icon';
 import {HStack, VStack} from 'components/core/Stack';
@@ -34,9 +35,9 @@ function ThreatBanner({threat, isPrimary}: {threat: Threat; isPrimary: boolean})
       </VStack>
       <HStack flex={1} gap="xs" style={{padding: SPACING.md}}>
         <VStack flex={1} gap="xs">
-          <Text variant={isPrimary ? 'heading' : 'bodyBold'} color={FIXED_COLORS.onNavy}>
+          <EventTitle variant={isPrimary ? 'heading' : 'bodyBold'} color={FIXED_COLORS.onNavy}>
             {title}
-          </Text>
+          </EventTitle>
           {details.length > 0 && (
             <Text variant="small" color={FIXED_COLORS.secondaryOnNavy}>
               {details.join(isPrimary ? '\n' : ' ')}

@@ -59,8 +59,8 @@ function buildWarningThreat({status, warning}: WarnedLocation, statuses: Locatio
   const {id, event, severity} = warning;
   const others = statuses.filter(other => other !== status && other.alerts.some(alert => alert.event === event));
   const details = [
-    isRiskFromWarning(status) ? describeHailSize(status, units) : null,
     isShelterEvent(event) ? SHELTER_ADVICE : null,
+    isRiskFromWarning(status) ? describeHailSize(status, units) : null,
     describeOtherLocations(others),
   ];
   return {

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 
 import type {HailOutlook} from '@hail/common/schemas/hail';
-import {LastUpdatedNotice} from 'components/content/LastUpdatedNotice';
+import {FreshnessNotice} from 'components/content/FreshnessNotice';
 import {HStack, VStack} from 'components/core/Stack';
 import {Text} from 'components/text/Text';
 import {useNow} from 'hooks/useNow';
 import {useOrientation} from 'hooks/useOrientation';
-import {useServices} from 'hooks/useServices';
+import {useTimeZone} from 'hooks/useTimeZone';
 import {formatTimeWithDay} from 'utils/formatTime';
 import {OutlookGuide} from './OutlookGuide';
 import {ZoomableImage} from './ZoomableImage';
@@ -21,7 +21,7 @@ export function OutlookContent({
   onImageError: () => void;
 }): ReactElement {
   const now = useNow();
-  const timeZone = useServices().locale.getTimeZone();
+  const timeZone = useTimeZone();
   const issueTime = formatTimeWithDay(outlook.issuedAt, now, timeZone);
   const isLandscape = useOrientation() === 'landscape';
 
@@ -36,7 +36,7 @@ export function OutlookContent({
         </Text>
       </VStack>
       {outlook.isStale && (
-        <LastUpdatedNotice updatedAt={outlook.fetchedAt} now={now} timeZone={timeZone} isOffline={false} isStale />
+        <FreshnessNotice freshness={{updatedAt: new Date(outlook.fetchedAt), isOffline: false, isStale: true}} />
       )}
     </VStack>
   );

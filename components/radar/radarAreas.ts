@@ -1,5 +1,6 @@
 import type {Alert} from '@hail/common/schemas/alerts';
 import type {Storm, StormList} from '@hail/common/schemas/hail';
+import {isAlertActive} from 'components/alerts/alertStatus';
 import type {MapArea} from 'components/map/types';
 import {FIXED_COLORS, type Colors} from 'theme';
 
@@ -23,7 +24,7 @@ export function buildStormAreas(storms: Storm[]): RadarArea[] {
 /** Returns the polygons of the NWS alerts in effect. `alerts` is newest first; the newest is drawn last, on top. */
 export function buildAlertAreas(alerts: Alert[], severityColors: Colors['severity'], now: Date): RadarArea[] {
   return alerts
-    .filter(alert => alert.source === 'nws' && alert.isActive && new Date(alert.expires) > now)
+    .filter(alert => alert.source === 'nws' && isAlertActive(alert, now))
     .flatMap(({id, event, geometry, severity}) =>
       geometry
         ? {id, label: event, geometry, color: severityColors[severity].background, fillOpacity: 0.1, isDashed: false}

@@ -1,10 +1,9 @@
 import {useEffect, useState, type ReactElement} from 'react';
 
 import type {RootScreenProps} from 'routes';
-import {Button} from 'components/content/Button';
-import {IllustratedState} from 'components/content/IllustratedState';
 import {ScrollScreen} from 'components/core/Screen';
 import {LocationEditor} from 'components/locations/editor/LocationEditor';
+import {LocationDeletedState} from 'components/locations/LocationDeletedState';
 import {useLocation} from 'hooks/useLocation';
 
 export function LocationEditorScreen({navigation, route}: RootScreenProps<'LocationEditor'>): ReactElement {
@@ -21,9 +20,7 @@ export function LocationEditorScreen({navigation, route}: RootScreenProps<'Locat
   if (route.params && !location) {
     return (
       <ScrollScreen>
-        <IllustratedState illustration="location" title="Location deleted" message="It’s no longer monitored.">
-          <Button variant="secondary" label="Go to Home" onPress={() => setIsFinished(true)} />
-        </IllustratedState>
+        <LocationDeletedState onGoHome={() => setIsFinished(true)} />
       </ScrollScreen>
     );
   }

@@ -16,6 +16,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({x: 0, y: 0, width: 400, height: 900}),
   measureItemLayout: () => ({x: 0, y: 0, width: 400, height: 10}),
 }));
+// The test renderer has no native scroll view, and the real hook logs a warning for each sortable list.
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual<{useSharedValue: (value: number) => object}>('react-native-reanimated');
+  return {...reanimated, __esModule: true, useScrollViewOffset: () => reanimated.useSharedValue(0)};
+});
 
 logger.disable();
 // The default scheduler is a timer, which fake timers delay by 1 ms when another timer has started it.
