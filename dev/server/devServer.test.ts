@@ -82,6 +82,15 @@ test('delivers no push event to the device for a failed send', async ({devServer
   expect(dev.device.dequeueUpdate().events).toEqual([{type: 'resume'}]);
 });
 
+test('has no stale source after the end of a NOAA outage', async ({devServer}) => {
+  const client = await signIn(devServer, 'owner');
+  await client.post('/dev/faults', {isNoaaDown: true});
+
+  await client.post('/dev/faults', {isNoaaDown: false});
+
+  expect((await listLocations(client))[0].staleSources).toEqual([]);
+});
+
 test('closes API connections while the device is offline', async ({devServer}) => {
   const client = await signIn(devServer, 'owner');
 

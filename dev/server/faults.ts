@@ -18,6 +18,8 @@ async function startNoaaOutage({context: {database, getNow}, noaa, device}: DevC
 
 async function endNoaaOutage(dev: DevContext): Promise<void> {
   dev.noaa.overrides.delete(ALL_PATHS_PREFIX);
+  // A poll renews the storms' time only for a new file, which can take 2 minutes.
+  await dev.context.database.updateTable('dataSources').set({lastSuccessAt: dev.context.getNow()}).execute();
   await refreshWeather(dev);
 }
 

@@ -20,6 +20,15 @@ test('reaches Alert Detail with a test login, a scenario and the Tap button', as
   await expect(getText(app, 'Our estimate, not an official warning')).toBeVisible();
 });
 
+test('replays no push tap after a change of the test login', async ({page, devServer, dev}) => {
+  const app = await openControlPage(page, devServer);
+  dev.device.enqueueEvent({type: 'tap', data: {alertId: 'alert-of-another-account'}});
+
+  await getButton(page, 'Subscriber').click();
+
+  await expect(getText(app, 'Add your first location')).toBeVisible();
+});
+
 test('signs in with the link in the sent mail', async ({page, devServer}) => {
   const app = await openControlPage(page, devServer);
   await getButton(app, 'Sign in').click();

@@ -22,6 +22,7 @@ export function PushSection({pushes}: Pick<ControlState, 'pushes'>): ReactElemen
   return (
     <section aria-label="Pushes">
       <h2>Pushes</h2>
+      {items.length > 0 && <p>Early hail is pushed once per level in 3 hours. To get it again, reset the accounts.</p>}
       {items.length === 0 ? <p>None yet. Sign in as the owner, then choose a storm or a warning.</p> : items.reverse()}
     </section>
   );

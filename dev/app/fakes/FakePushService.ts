@@ -10,8 +10,8 @@ export class FakePushService implements PushService {
   promptCount = 0;
   token: PushToken = {platform: 'ios', pushToken: generateFakeId()};
   isRegistered = false;
+  lastTap: PushTap | undefined;
 
-  private lastTap: PushTap | undefined;
   private readonly tokenChangeEvent = new FakeEvent();
   private readonly receiveEvent = new FakeEvent<PushData>();
   private readonly tapEvent = new FakeEvent<PushTap>();

@@ -30,6 +30,7 @@ async function applyEvent(services: PreviewServices, event: DeviceEvent, restart
       return services.foreground.set(true);
     case 'reinstall':
       await AsyncStorage.clear();
+      services.push.lastTap = undefined;
       services.links.initialUrl = event.url;
       return restartApp();
   }
@@ -43,7 +44,7 @@ export async function pollDeviceUpdates(
 ): Promise<void> {
   const url = `${services.apiUrl}/dev/device/poll`;
   while (!signal.aborted) {
-    const isForeground = AppState.currentState === 'active';
+    const isForeground = AppState.currentState !== 'background';
     // Each event is delivered once, so a hidden browser tab must not poll. A poll fails while the server restarts.
     const response = isForeground && (await axios.post<DeviceUpdate>(url, {}).catch(() => null));
     if (response) {

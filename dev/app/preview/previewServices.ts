@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
-import {AppState, Dimensions, Linking} from 'react-native';
+import {Dimensions, Linking} from 'react-native';
 
 import type {PurchaseRequest} from '@hail/common/schemas/billing';
 import {showToast} from 'components/content/toast';
+import {foreground} from 'services/foreground';
+import {locale} from 'services/locale';
 import type {Observable, Orientation, Services} from 'services/types';
 import {createFakeServices, type FakeServices} from '../fakes/createFakeServices';
 import {FakeBillingService, type FakeStoreAccount} from '../fakes/FakeBillingService';
@@ -11,7 +13,7 @@ import {FakeLinkService} from '../fakes/FakeLinkService';
 import {FakeTimePicker} from '../fakes/FakeTimePicker';
 import {FakeMap} from '../map/FakeMap';
 
-export type PreviewServices = Services & Omit<FakeServices, 'storage' | 'secureStorage' | 'orientation'>;
+export type PreviewServices = Services & Omit<FakeServices, 'storage' | 'secureStorage' | 'locale' | 'orientation'>;
 
 class PreviewLinkService extends FakeLinkService {
   constructor(private readonly apiUrl: string) {
@@ -59,12 +61,12 @@ export function createPreviewServices(apiUrl: string): PreviewServices {
   });
   // With a constant token the server sees one device, across reloads and accounts.
   fakes.push.token = {platform: 'ios', pushToken: 'preview-device'};
-  fakes.locale.timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-  AppState.addEventListener('change', state => fakes.foreground.set(state === 'active'));
+  foreground.subscribe(isForeground => fakes.foreground.set(isForeground));
   return {
     ...fakes,
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
+    locale,
     orientation: windowOrientation,
     MapView: FakeMap,
     TimePicker: FakeTimePicker,
