@@ -42,6 +42,11 @@ export function formatArrival(arrivalAt: string, now: Date): string {
   return `in about ${minutes > 10 ? Math.round(minutes / 5) * 5 : minutes} min`;
 }
 
+/** The distance within which an SPC outlook counts hail. */
+export function formatOutlookRadius(units: Units): string {
+  return units === 'imperial' ? '25 miles' : '40 km';
+}
+
 /** Returns one sentence, without a final period, that names the source of a risk. */
 export function describeHailReason(reason: HailReason, units: Units, now: Date): string {
   switch (reason.source) {
@@ -53,10 +58,8 @@ export function describeHailReason(reason: HailReason, units: Units, now: Date):
       return reason.sizeIn === null
         ? `${reason.event} in effect`
         : `${reason.event}, hail up to ${formatHailSize(reason.sizeIn, units)}`;
-    case 'outlook': {
-      const distance = units === 'imperial' ? '25 miles' : '40 km';
-      return `Outlook: ${reason.probability}% chance of hail within ${distance} in the next ${reason.windowHours} hours`;
-    }
+    case 'outlook':
+      return `Outlook: ${reason.probability}% chance of hail within ${formatOutlookRadius(units)} in the next ${reason.windowHours} hours`;
   }
 }
 

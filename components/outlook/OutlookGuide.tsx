@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {formatHailSize} from '@hail/common/hailText';
+import {formatHailSize, formatOutlookRadius} from '@hail/common/hailText';
 import {formatHailDiameter} from '@hail/common/units';
 import {Card} from 'components/content/Card';
 import {HStack, VStack} from 'components/core/Stack';
@@ -20,7 +20,7 @@ const PROBABILITY_BANDS = [
 
 export function OutlookGuide(): ReactElement {
   const units = useUnits();
-  const distance = units === 'imperial' ? '25 miles' : '40 km';
+  const distance = formatOutlookRadius(units);
   return (
     <Card>
       <Text variant="bodyBold" role="heading">

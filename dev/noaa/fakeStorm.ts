@@ -6,7 +6,7 @@ import {
   scaleVector,
   translatePosition,
   type Vector,
-} from '@hail/server/hail/storms/planeGeometry';
+} from '@hail/server/geometry/plane';
 
 /** A round storm that moves in a straight line, with its centre passing over `target`. */
 export interface FakeStorm {

@@ -3,7 +3,7 @@ import {PNG} from 'pngjs';
 import {DAY_MS, HOUR_MS} from '@hail/common/durations';
 import type {Position} from '@hail/common/schemas/primitives';
 import {RADAR_COLORS, RADAR_TILE_SIZE} from '@hail/common/schemas/radar';
-import {computeOffsetKm, rotateVector, scaleVector, type Vector} from '@hail/server/hail/storms/planeGeometry';
+import {computeOffsetKm, rotateVector, scaleVector, type Vector} from '@hail/server/geometry/plane';
 import type {BoundingBox} from '@hail/server/noaa/radarWms';
 import {convertFromMercator} from '@hail/server/radar/tileGeometry';
 import {computeStormCenter, getHeadingRadians, type FakeStorm} from './fakeStorm';

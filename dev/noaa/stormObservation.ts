@@ -1,7 +1,7 @@
 import {addMinutes} from 'date-fns';
 
 import type {Position} from '@hail/common/schemas/primitives';
-import {translatePosition} from '@hail/server/hail/storms/planeGeometry';
+import {translatePosition} from '@hail/server/geometry/plane';
 import type {ProbSevereFile, StormObservation} from '@hail/server/noaa/probSevereFile';
 import {NORMAN} from '../testing/positions';
 

@@ -26,9 +26,9 @@ async function assertFeedIsInOrder(database: Database, {updatedAt}: AlertFeed, n
 
 async function requestEvaluations(database: Database, messages: MessageSummary[]): Promise<void> {
   for (const [priority, group] of groupBy(messages, getAlertPriority)) {
-    const bounds = group.flatMap(({geometry}) => (geometry ? [createArea(geometry).bbox] : []));
+    const rings = group.flatMap(({geometry}) => (geometry ? createArea(geometry).coordinates.flat() : []));
     const zoneKeys = [...new Set(group.flatMap(message => message.zoneKeys))];
-    await requestAreaEvaluation(database, {bounds, zoneKeys}, priority);
+    await requestAreaEvaluation(database, {rings, zoneKeys}, priority);
   }
 }
 

@@ -3,7 +3,7 @@ import {addMinutes} from 'date-fns';
 import type {Position} from '@hail/common/schemas/primitives';
 import type {ServerContext} from '../context';
 import type {Database} from '../database/connection';
-import {computeOffsetKm} from '../hail/storms/planeGeometry';
+import {computeOffsetKm} from '../geometry/plane';
 import {fetchLatestObservation, type Observation} from '../noaa/observation';
 import type {Station} from '../noaa/stations';
 import {isUsableObservation} from './selectConditions';

@@ -45,6 +45,21 @@ export function containsPosition(area: Area, {lat, lon}: Position): boolean {
   return booleanPointInPolygon([unwrapLongitude(lon), lat], area);
 }
 
+export function convertBoundsToRing([west, south, east, north]: Bounds): Ring {
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+}
+
+/** Returns the input syntax of PostgreSQL's polygon type. */
+export function formatPolygon(ring: Ring): string {
+  return ring.map(([lon, lat]) => `(${unwrapLongitude(lon)},${lat})`).join();
+}
+
 /** Returns the input syntax of PostgreSQL's box type. */
 export function formatBox([west, south, east, north]: Bounds): string {
   return `(${west},${south}),(${east},${north})`;

@@ -50,6 +50,23 @@ function findAlertReason(alerts: HailEvidence['alerts'], risk: RaisedHailRisk): 
   );
 }
 
+function findOutlookReason(
+  probability: number | null,
+  windowHours: number,
+  threshold: number,
+  now: Date,
+): HailReason | undefined {
+  if (probability === null || probability < threshold) {
+    return undefined;
+  }
+  return {
+    source: 'outlook',
+    probability,
+    windowHours,
+    endsAt: new Date(now.getTime() + windowHours * HOUR_MS).toISOString(),
+  };
+}
+
 /** Applies the risk rule. Returns null for the risk `none`. Within a level, the most specific source is the reason. */
 export function computeHailRisk(
   {alerts, stormThreats, outlook}: HailEvidence,
@@ -57,32 +74,23 @@ export function computeHailRisk(
   now: Date,
 ): HailAssessment | null {
   const threshold = HAIL_THRESHOLD_BY_SENSITIVITY[sensitivity];
-  function findOutlookReason(probability: number | null, windowHours: number): HailReason | undefined {
-    if (probability === null || probability < threshold) {
-      return undefined;
-    }
-    return {
-      source: 'outlook',
-      probability,
-      windowHours,
-      endsAt: new Date(now.getTime() + windowHours * HOUR_MS).toISOString(),
-    };
-  }
-
   const imminentReason =
     findStormReason(stormThreats, threshold) ??
     findAlertReason(alerts, 'imminent') ??
-    findOutlookReason(outlook.next2Hours, 2);
+    findOutlookReason(outlook.next2Hours, 2, threshold, now);
   if (imminentReason !== undefined) {
     return {risk: 'imminent', reason: imminentReason};
   }
-  const possibleReason = findAlertReason(alerts, 'possible') ?? findOutlookReason(outlook.next12Hours, 12);
+  const possibleReason =
+    findAlertReason(alerts, 'possible') ?? findOutlookReason(outlook.next12Hours, 12, threshold, now);
   return possibleReason === undefined ? null : {risk: 'possible', reason: possibleReason};
+}
+
+function getArrivalMs(reason: HailReason): number {
+  return reason.source === 'storm' ? Date.parse(reason.arrivalAt) : Number.MAX_SAFE_INTEGER;
 }
 
 /** Orders tracked storms by arrival, before all other reasons. */
 export function compareByArrival(a: HailReason, b: HailReason): number {
-  const getArrivalMs = (reason: HailReason): number =>
-    reason.source === 'storm' ? Date.parse(reason.arrivalAt) : Number.MAX_SAFE_INTEGER;
   return getArrivalMs(a) - getArrivalMs(b);
 }

@@ -17,9 +17,16 @@ export type ThreatenedLocations = [ThreatenedLocation, ...ThreatenedLocation[]];
 /** Returns the locations that have a hail risk, or null when none has. */
 export function listThreatenedLocations(assessments: NamedAssessment[]): ThreatenedLocations | null {
   const [first, ...others] = assessments
-    .flatMap(({location, alerts, hail}) =>
-      hail ? [{...hail, name: location.name, isInsideWarning: alerts.some(({event}) => isShelterEvent(event))}] : [],
+    .map(
+      ({location, alerts, hail}) =>
+        hail && {
+          name: location.name,
+          risk: hail.risk,
+          reason: hail.reason,
+          isInsideWarning: alerts.some(({event}) => isShelterEvent(event)),
+        },
     )
+    .filter(location => location !== null)
     .sort((a, b) => compareByArrival(a.reason, b.reason));
   return first === undefined ? null : [first, ...others];
 }

@@ -1,15 +1,18 @@
+import type {Ring} from '@hail/common/schemas/primitives';
 import type {Database} from '../database/connection';
-import {formatBox, type Bounds} from '../geometry/area';
+import {formatPolygon} from '../geometry/area';
 import {PRIORITY, type Priority} from '../notifications/priority';
 
 // An evaluation compares the weather at a user's locations with what the user has been sent, and queues the
 // difference. Repeating one changes nothing. Request it in the transaction that makes it necessary, so that a crash
 // cannot lose it.
 
+const FIRST_BATCH_LOCATION_COUNT = 200;
+
 export type EvaluationScope =
   | {type: 'users'; userIds: string[]}
-  /** The users with a location in one of the PostgreSQL `boxes` or zones. */
-  | {type: 'area'; boxes: string[]; zoneKeys: string[]}
+  /** The users with a location in one of the PostgreSQL `polygons` or zones. */
+  | {type: 'area'; polygons: string[]; zoneKeys: string[]; maxLocationCount: number | null}
   | {type: 'all'};
 
 async function requestEvaluation(database: Database, scope: EvaluationScope, priority: Priority): Promise<void> {
@@ -21,13 +24,16 @@ export function requestUserEvaluation(database: Database, ...userIds: string[]):
   return requestEvaluation(database, {type: 'users', userIds}, PRIORITY.immediate);
 }
 
-/** Call after a change of the weather inside `bounds` or `zoneKeys`. */
-export function requestAreaEvaluation(
+/** Call after a change of the weather inside `rings` or `zoneKeys`. */
+export async function requestAreaEvaluation(
   database: Database,
-  {bounds, zoneKeys = []}: {bounds: Bounds[]; zoneKeys?: string[]},
+  {rings, zoneKeys = []}: {rings: Ring[]; zoneKeys?: string[]},
   priority: Priority,
 ): Promise<void> {
-  return requestEvaluation(database, {type: 'area', boxes: bounds.map(formatBox), zoneKeys}, priority);
+  const area = {type: 'area', polygons: rings.map(formatPolygon), zoneKeys} as const;
+  // Listing the users of a large area takes up to a second. Its first pushes leave in that time.
+  await requestEvaluation(database, {...area, maxLocationCount: FIRST_BATCH_LOCATION_COUNT}, priority);
+  await requestEvaluation(database, {...area, maxLocationCount: null}, priority);
 }
 
 /** Queues the evaluation of every location, unless the previous cycle is still in the queue. */

@@ -15,9 +15,12 @@ function selectUserIds(scope: WideScope): RawBuilder<{userId: string}> {
     return sql`SELECT id AS user_id FROM users`;
   }
   return sql`
-    SELECT user_id FROM unnest(${scope.boxes}::text[]) AS bounds JOIN locations ON unwrapped_point <@ bounds::box
-    UNION
-    SELECT user_id FROM unnest(${scope.zoneKeys}::text[]) AS zone_key JOIN locations ON zone_keys @> ARRAY[zone_key]
+    SELECT DISTINCT user_id FROM (
+      SELECT user_id FROM unnest(${scope.polygons}::polygon[]) AS area JOIN locations ON unwrapped_point <@ area
+      UNION ALL
+      SELECT user_id FROM unnest(${scope.zoneKeys}::text[]) AS zone_key JOIN locations ON zone_keys @> ARRAY[zone_key]
+      LIMIT ${scope.maxLocationCount}
+    ) AS covered_locations
   `;
 }
 

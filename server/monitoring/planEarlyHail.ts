@@ -69,7 +69,7 @@ function getEarlyHailPriority({risk, reason}: EarlyHailAlertRow): Priority {
   if (risk === 'possible') {
     return PRIORITY.normal;
   }
-  return reason.source === 'outlook' ? PRIORITY.high : PRIORITY.immediate;
+  return reason.source === 'outlook' ? PRIORITY.high : PRIORITY.storm;
 }
 
 export function planEarlyHailPushes(user: MonitoredUser, alert: EarlyHailAlertRow): PlannedPush[] {

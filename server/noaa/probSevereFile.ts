@@ -4,7 +4,7 @@ import {polygonArea} from 'd3-polygon';
 import {z} from 'zod';
 
 import type {Ring} from '@hail/common/schemas/primitives';
-import type {Vector} from '../hail/storms/planeGeometry';
+import type {Vector} from '../geometry/plane';
 
 export interface StormObservation {
   /** Persists from file to file while NOAA tracks the storm. */

@@ -95,16 +95,23 @@ test('sends a push that a crashed process claimed when its lease ends', async ({
   expect(listPushTitles(server)).toEqual(['Tornado Warning']);
 });
 
-test('sends a Tornado Warning before pushes that were queued earlier', async ({server}) => {
+test('sends queued pushes in order of priority, not of age', async ({server}) => {
   await createMonitoredAccount(server);
   const watch = buildNormanAlert(server, {event: 'Tornado Watch'});
   const winterWarning = buildNormanAlert(server, {event: 'Winter Storm Warning', urgency: 'Expected'});
+  const stormWarning = buildNormanAlert(server, {event: 'Severe Thunderstorm Warning'});
   await queueWithoutSending(server, watch);
   await queueWithoutSending(server, watch, winterWarning);
+  await queueWithoutSending(server, watch, winterWarning, stormWarning);
 
-  await publishAlerts(server, watch, winterWarning, buildNormanAlert(server));
+  await publishAlerts(server, watch, winterWarning, stormWarning, buildNormanAlert(server));
 
-  expect(listPushTitles(server)).toEqual(['Tornado Warning', 'Winter Storm Warning', 'Tornado Watch']);
+  expect(listPushTitles(server)).toEqual([
+    'Tornado Warning',
+    'Severe Thunderstorm Warning',
+    'Winter Storm Warning',
+    'Tornado Watch',
+  ]);
 });
 
 test('does not send a queued push after its alert expired', async ({server}) => {

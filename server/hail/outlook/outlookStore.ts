@@ -1,6 +1,6 @@
 import {insertRows} from '../../database/bulkInsert';
 import type {Database} from '../../database/connection';
-import type {Bounds} from '../../geometry/area';
+import {convertBoundsToRing, type Bounds} from '../../geometry/area';
 import {requestAreaEvaluation} from '../../monitoring/evaluationQueue';
 import type {Outlook} from '../../noaa/outlook';
 import {incrementSourceVersion} from '../../noaa/sourceStatus';
@@ -31,6 +31,6 @@ export async function replaceOutlooks(transaction: Database, outlooks: Outlook[]
 export async function publishOutlookChange(transaction: Database, bounds: Bounds[]): Promise<void> {
   await incrementSourceVersion(transaction, 'outlook');
   if (bounds.length > 0) {
-    await requestAreaEvaluation(transaction, {bounds}, PRIORITY.normal);
+    await requestAreaEvaluation(transaction, {rings: bounds.map(convertBoundsToRing)}, PRIORITY.normal);
   }
 }

@@ -50,9 +50,9 @@ async function applyFiles(
     lastSuccessAt: isStale(validAt, now) ? undefined : now,
   });
 
-  const bounds = [current, previous].flatMap(file => createStormIndex(file).riskAreas.map(area => area.bounds));
-  if (bounds.length > 0) {
-    await requestAreaEvaluation(transaction, {bounds}, PRIORITY.immediate);
+  const rings = [current, previous].flatMap(file => createStormIndex(file).riskAreas.map(area => area.ring));
+  if (rings.length > 0) {
+    await requestAreaEvaluation(transaction, {rings}, PRIORITY.storm);
   }
 }
 

@@ -8,7 +8,7 @@ import {
   rotateVector,
   translatePosition,
   type Vector,
-} from './planeGeometry';
+} from '../../geometry/plane';
 import {computeHailProbability, type ProjectionParameters} from './stormProbability';
 import {estimateVelocityKmPerMinute, type TrackedStorm} from './stormTracking';
 

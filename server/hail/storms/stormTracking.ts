@@ -3,14 +3,14 @@ import {polygonCentroid} from 'd3-polygon';
 
 import {MINUTE_MS} from '@hail/common/durations';
 import type {Position} from '@hail/common/schemas/primitives';
-import type {ProbSevereFile, StormObservation} from '../../noaa/probSevereFile';
 import {
   computeConvexHull,
   computeOffsetKm,
   KM_PER_MINUTE_PER_METER_PER_SECOND,
   scaleVector,
   type Vector,
-} from './planeGeometry';
+} from '../../geometry/plane';
+import type {ProbSevereFile, StormObservation} from '../../noaa/probSevereFile';
 
 interface TrackPoint extends Position {
   timeMs: number;
