@@ -32,9 +32,10 @@ function describeEvidence(reason: HailReason, units: Units, now: Date): string {
   ]);
 }
 
-/** An alert is active at a location while it is that location's newest and its risk level holds there. */
+/** An alert is active at a location while it is that location's newest and its source still gives its risk there. */
 function isActiveAt(row: EarlyHailAlertRow, {location, hail}: LocationWeather, allRows: EarlyHailAlertRow[]): boolean {
-  return hail?.risk === row.risk && allRows.find(({locationIds}) => locationIds.includes(location.id)) === row;
+  const isRiskUnchanged = hail?.risk === row.risk && hail.reason.source === row.reason.source;
+  return isRiskUnchanged && allRows.find(({locationIds}) => locationIds.includes(location.id)) === row;
 }
 
 /** Returns null when all of the alert's locations were deleted. An active alert shows the current estimate. */

@@ -3,7 +3,7 @@ import {expect} from 'vitest';
 
 import {MINUTE_MS} from '@hail/common/durations';
 import {buildOutlookAreas} from '@hail/dev/noaa/outlookResponse';
-import {buildNormanAlert, createMonitoredAccount, listPushTitles} from '@hail/dev/testing/alertSteps';
+import {buildHailWarning, buildNormanAlert, createMonitoredAccount, listPushTitles} from '@hail/dev/testing/alertSteps';
 import {DENVER, NORMAN} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
 
@@ -122,4 +122,15 @@ test('returns 404 for the early-hail alert of another account', async ({server})
   const response = await neighbor.sendRequest('GET', `/alerts/${server.pushSender.sentPushes[0].data.alertId}`);
 
   expect(response.statusCode).toBe(404);
+});
+
+test('moves the alert of a storm to recent when only a warning keeps the risk Imminent', async ({server}) => {
+  const account = await createMonitoredAccount(server);
+  await publishStorm(server);
+
+  server.noaa.probSevere.clearStorms();
+  server.noaa.alerts.features = [buildHailWarning(server, '1.00')];
+  await server.runCycle();
+
+  expect(await account.listAlerts()).toContainEqual(expect.objectContaining({source: 'earlyHail', isActive: false}));
 });
