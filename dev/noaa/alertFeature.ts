@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 
 import {addMinutes} from 'date-fns';
 
-import type {AreaGeometry, Position} from '@hail/common/schemas/primitives';
+import type {AreaGeometry} from '@hail/common/schemas/primitives';
 
 /** The `properties` of a feature of api.weather.gov/alerts/active. */
 export interface AlertProperties {
@@ -51,27 +51,6 @@ const VTEC_CODE_BY_EVENT: Record<string, string> = {
 
 // Starts from the clock, so that a restarted process does not reuse the numbers in a development database.
 let lastEventNumber = Math.floor(Date.now() / 1000);
-
-export function buildSquare({lat, lon}: Position, halfWidthDegrees = 0.1): AreaGeometry {
-  const [west, south, east, north] = [
-    lon - halfWidthDegrees,
-    lat - halfWidthDegrees,
-    lon + halfWidthDegrees,
-    lat + halfWidthDegrees,
-  ];
-  return {
-    type: 'Polygon',
-    coordinates: [
-      [
-        [west, south],
-        [east, south],
-        [east, north],
-        [west, north],
-        [west, south],
-      ],
-    ],
-  };
-}
 
 /** Returns the `parameters` of a new event: a VTEC string with a new number, for the events that have one. */
 function buildVtecParameters(event: string): AlertProperties['parameters'] {

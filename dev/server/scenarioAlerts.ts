@@ -1,6 +1,7 @@
 import type {Position} from '@hail/common/schemas/primitives';
-import {buildAlertFeature, buildSquare, type AlertFeature} from '../noaa/alertFeature';
+import {buildAlertFeature, type AlertFeature} from '../noaa/alertFeature';
 import {getFakeZoneUrls} from '../noaa/pointResponse';
+import {buildSquare} from '../testing/positions';
 
 // These texts have hard line breaks, as NWS texts do.
 

@@ -1,13 +1,8 @@
 import {MINUTE_MS} from '@hail/common/durations';
 import type {UserRow} from '@hail/server/accounts/tables';
 import {pollAlerts} from '@hail/server/alerts/pollAlerts';
-import {
-  buildAlertFeature,
-  buildAlertUpdate,
-  buildSquare,
-  type AlertFeature,
-  type AlertFeatureOptions,
-} from '../noaa/alertFeature';
+import {buildAlertFeature, buildAlertUpdate, type AlertFeature, type AlertFeatureOptions} from '../noaa/alertFeature';
+import {buildSquare} from '../testing/positions';
 import {NORMAN} from './positions';
 import type {TestAccount} from './TestAccount';
 import type {TestServer} from './testServer';

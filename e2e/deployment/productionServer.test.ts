@@ -4,10 +4,10 @@ import {afterAll, beforeAll, expect, test} from 'vitest';
 
 import {testLoginSchema} from '@hail/dev/control/schemas';
 import {extractSignInToken} from '@hail/dev/mail/signInToken';
-import {buildAlertFeature, buildSquare} from '@hail/dev/noaa/alertFeature';
+import {buildAlertFeature} from '@hail/dev/noaa/alertFeature';
 import {getTestLoginEmail, TEST_OWNER_CODE} from '@hail/dev/server/testLogins';
 import {FakeStoreClient} from '@hail/dev/stores/FakeStoreClient';
-import {NORMAN} from '@hail/dev/testing/positions';
+import {buildSquare, NORMAN} from '@hail/dev/testing/positions';
 import {insertOwnerCodes} from '@hail/server/accounts/ownerCodes';
 import {createDeployment} from './deployment';
 

@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 
 import {DEFAULT_ALERT_PREFERENCES} from '@hail/common/alertPreferences';
 import {SECOND_MS} from '@hail/common/durations';
-import {buildAlertFeature, buildSquare, type AlertFeatureOptions} from '@hail/dev/noaa/alertFeature';
-import {NORMAN} from '@hail/dev/testing/positions';
+import {buildAlertFeature, type AlertFeatureOptions} from '@hail/dev/noaa/alertFeature';
+import {buildSquare, NORMAN} from '@hail/dev/testing/positions';
 import {insertSyntheticUsers, type SyntheticUser} from '@hail/dev/testing/syntheticUsers';
 import {groupBy} from '@hail/server/groupBy';
 import {createDeployment, type Deployment} from '../deployment/deployment';

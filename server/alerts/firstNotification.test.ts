@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import {expect} from 'vitest';
 
 import {MINUTE_MS} from '@hail/common/durations';
-import {buildAlertUpdate, buildSquare} from '@hail/dev/noaa/alertFeature';
+import {buildAlertUpdate} from '@hail/dev/noaa/alertFeature';
 import {buildNormanAlert, publishAlerts} from '@hail/dev/testing/alertSteps';
-import {ANCHORAGE, DENVER, NORMAN} from '@hail/dev/testing/positions';
+import {ANCHORAGE, buildSquare, DENVER, NORMAN} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
 
 const POSITIONS = [NORMAN, DENVER, ANCHORAGE];

@@ -1,7 +1,7 @@
 import {expect} from 'vitest';
 
 import {HOUR_MS, MINUTE_MS} from '@hail/common/durations';
-import {buildAlertUpdate, buildSquare} from '@hail/dev/noaa/alertFeature';
+import {buildAlertUpdate} from '@hail/dev/noaa/alertFeature';
 import {
   buildNormanAlert,
   createMonitoredAccount,
@@ -9,7 +9,7 @@ import {
   publishAlerts,
   publishUpdate,
 } from '@hail/dev/testing/alertSteps';
-import {DENVER} from '@hail/dev/testing/positions';
+import {buildSquare, DENVER} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
 import {purgeAlerts} from './purgeAlerts';
 

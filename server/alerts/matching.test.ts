@@ -1,10 +1,10 @@
 import {expect} from 'vitest';
 
 import {MINUTE_MS} from '@hail/common/durations';
-import {buildAlertFeature, buildAlertUpdate, buildSquare} from '@hail/dev/noaa/alertFeature';
+import {buildAlertFeature, buildAlertUpdate} from '@hail/dev/noaa/alertFeature';
 import {getFakeZoneUrls} from '@hail/dev/noaa/pointResponse';
 import {createMonitoredAccount, listPushTitles, publishAlerts} from '@hail/dev/testing/alertSteps';
-import {DENVER, MOORE, NORMAN} from '@hail/dev/testing/positions';
+import {buildSquare, DENVER, MOORE, NORMAN} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
 
 const HOME_ZONES = getFakeZoneUrls(NORMAN);

@@ -2,9 +2,9 @@ import {expect} from 'vitest';
 
 import {DEFAULT_TYPE_CODES} from '@hail/common/alertCatalog';
 import {MINUTE_MS} from '@hail/common/durations';
-import {buildAlertUpdate, buildSquare} from '@hail/dev/noaa/alertFeature';
+import {buildAlertUpdate} from '@hail/dev/noaa/alertFeature';
 import {buildNormanAlert, createMonitoredAccount, publishAlerts, publishUpdate} from '@hail/dev/testing/alertSteps';
-import {DENVER} from '@hail/dev/testing/positions';
+import {buildSquare, DENVER} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
 
 test('lists an updated event once, with its newest text', async ({server}) => {

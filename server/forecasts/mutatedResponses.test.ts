@@ -1,14 +1,13 @@
 import fc from 'fast-check';
 import {expect} from 'vitest';
 
-import {buildSquare} from '@hail/dev/noaa/alertFeature';
 import {buildGridpointResponse} from '@hail/dev/noaa/gridpointResponse';
 import {buildOutlookResponse} from '@hail/dev/noaa/outlookResponse';
 import {buildPointResponse, getFakeGridpointId} from '@hail/dev/noaa/pointResponse';
 import {buildObservationResponse, buildStationListResponse} from '@hail/dev/noaa/stationResponses';
 import {buildOutlook} from '@hail/dev/testing/forecastBuilders';
 import {generateMutatedJson} from '@hail/dev/testing/mutateJson';
-import {NORMAN} from '@hail/dev/testing/positions';
+import {buildSquare, NORMAN} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
 import {TEST_START_TIME} from '@hail/dev/testing/testServer';
 import {pollOutlooks} from '../hail/outlook/pollOutlooks';

@@ -1,7 +1,6 @@
 import {expect, test} from 'vitest';
 
-import {buildSquare} from '@hail/dev/noaa/alertFeature';
-import {DENVER, NORMAN} from '@hail/dev/testing/positions';
+import {buildSquare, DENVER, NORMAN} from '@hail/dev/testing/positions';
 import {containsPosition, createArea} from './area';
 
 test('excludes a position in a hole', () => {

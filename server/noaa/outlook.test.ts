@@ -1,8 +1,7 @@
 import {expect, test} from 'vitest';
 
-import {buildSquare} from '@hail/dev/noaa/alertFeature';
 import {buildOutlookFeature} from '@hail/dev/noaa/outlookResponse';
-import {NORMAN} from '@hail/dev/testing/positions';
+import {buildSquare, NORMAN} from '@hail/dev/testing/positions';
 import {parseOutlook} from './outlook';
 
 const TIMES = {

@@ -2,7 +2,6 @@ import {addMinutes} from 'date-fns';
 import {expect} from 'vitest';
 
 import {MINUTE_MS} from '@hail/common/durations';
-import {buildSquare} from '@hail/dev/noaa/alertFeature';
 import {
   buildHailWarning,
   buildNormanAlert,
@@ -10,7 +9,7 @@ import {
   listPushTitles,
   publishAlerts,
 } from '@hail/dev/testing/alertSteps';
-import {MOORE, NORMAN} from '@hail/dev/testing/positions';
+import {buildSquare, MOORE, NORMAN} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
 import {pollAlerts} from '../alerts/pollAlerts';
 

@@ -1,6 +1,5 @@
 import {expect} from 'vitest';
 
-import {buildSquare} from '@hail/dev/noaa/alertFeature';
 import {
   buildHailWarning,
   buildNormanAlert,
@@ -9,7 +8,7 @@ import {
   publishAlerts,
   publishUpdate,
 } from '@hail/dev/testing/alertSteps';
-import {DENVER, NORMAN} from '@hail/dev/testing/positions';
+import {buildSquare, DENVER, NORMAN} from '@hail/dev/testing/positions';
 import {test} from '@hail/dev/testing/serverTest';
 
 async function publishWithUpdate(server, firstMessage, updateOptions) {

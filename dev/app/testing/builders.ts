@@ -4,9 +4,8 @@ import type {Alert} from '@hail/common/schemas/alerts';
 import type {Conditions, Forecast} from '@hail/common/schemas/forecasts';
 import type {HailOutlook, Storm} from '@hail/common/schemas/hail';
 import type {Location} from '@hail/common/schemas/locations';
-import type {AreaGeometry, Position} from '@hail/common/schemas/primitives';
 import type {RadarFrame} from '@hail/common/schemas/radar';
-import {NORMAN} from 'dev/testing/positions';
+import {buildSquare, NORMAN} from 'dev/testing/positions';
 import {getTestTime} from './time';
 
 const TIME_ZONE = 'America/Chicago';
@@ -15,22 +14,6 @@ const CONDITIONS: Conditions = {time: getTestTime(-5), source: 'observation', te
 
 export function buildId(index: number): string {
   return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
-}
-
-function buildSquare({lat, lon}: Position, radiusDeg: number): AreaGeometry {
-  const [west, south, east, north] = [lon - radiusDeg, lat - radiusDeg, lon + radiusDeg, lat + radiusDeg];
-  return {
-    type: 'Polygon',
-    coordinates: [
-      [
-        [west, south],
-        [east, south],
-        [east, north],
-        [west, north],
-        [west, south],
-      ],
-    ],
-  };
 }
 
 export function buildUser(overrides: Partial<User> = {}): User {

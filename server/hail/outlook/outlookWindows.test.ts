@@ -1,9 +1,8 @@
 import {addHours, addMinutes} from 'date-fns';
 import {describe, expect, test} from 'vitest';
 
-import {buildSquare} from '@hail/dev/noaa/alertFeature';
 import {buildOutlook, buildOutlookIndex, FORECAST_START} from '@hail/dev/testing/forecastBuilders';
-import {DENVER, NORMAN} from '@hail/dev/testing/positions';
+import {buildSquare, DENVER, NORMAN} from '@hail/dev/testing/positions';
 import {computeOutlookWindows, hasStaleOutlookCell} from './outlookWindows';
 
 const UNKNOWN_WINDOWS = {next2Hours: null, next12Hours: null};
