@@ -58,6 +58,10 @@ test('requests the time-sensitive notification entitlement', () => {
   expect(createConfig().ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
 });
 
+test('enables the scene life cycle that the iOS 27 SDK requires', () => {
+  expect(createConfig().plugins).toContainEqual(['expo-build-properties', {ios: {enableSceneSupport: true}}]);
+});
+
 test('uses the warnings channel as the default notification channel', () => {
   expect(createConfig().plugins).toContainEqual([
     'expo-notifications',

@@ -81,6 +81,8 @@ export default function createAppConfig(): ExpoConfig {
     },
     plugins: [
       '@rnmapbox/maps',
+      // Without the scene life cycle, an app built with Xcode 27 crashes at launch. Expo SDK 58 has it by default.
+      ['expo-build-properties', {ios: {enableSceneSupport: true}}],
       ['expo-splash-screen', {image: './assets/adaptive-icon.png', imageWidth: 280, backgroundColor: NAVY}],
       ['expo-notifications', {icon: './assets/notification-icon.png', color: NAVY, defaultChannel: 'warnings'}],
       ['expo-secure-store', {faceIDPermission: false}],
