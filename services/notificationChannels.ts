@@ -22,7 +22,8 @@ export async function createNotificationChannels(): Promise<void> {
   ]);
 }
 
-export async function isWarningChannelBlocked(): Promise<boolean> {
+/** True when the user has turned the channel off or set it to Silent. False on iOS, which has no channels. */
+export async function isWarningChannelSilent(): Promise<boolean> {
   const channel = await getNotificationChannelAsync(NOTIFICATION_CHANNEL_IDS.warnings);
-  return channel?.importance === AndroidImportance.NONE;
+  return channel !== null && channel.importance < AndroidImportance.DEFAULT;
 }

@@ -3,7 +3,8 @@ import * as Notifications from 'expo-notifications';
 import {createPushService} from './push';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: {NONE: 'none', LOW: 'low', DEFAULT: 'default', HIGH: 'high'},
+  AndroidImportance: {NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6},
+  PermissionStatus: {GRANTED: 'granted'},
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
@@ -11,7 +12,7 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
-  getNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(async () => null),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -19,6 +20,7 @@ jest.mock('expo-notifications', () => ({
   unregisterForNotificationsAsync: jest.fn(),
 }));
 
+const {AndroidImportance} = Notifications;
 const listener = jest.fn();
 
 function buildNotification(data, date = 1000) {
@@ -26,7 +28,9 @@ function buildNotification(data, date = 1000) {
 }
 
 test.each([
-  [{granted: true, canAskAgain: true}, 'granted'],
+  [{granted: true, status: 'granted', ios: {allowsSound: true}}, 'granted'],
+  [{granted: true, status: 'granted', ios: {allowsSound: false}}, 'denied'],
+  [{granted: true, status: 'denied', canAskAgain: true}, 'denied'],
   [{granted: false, status: 'denied', canAskAgain: true}, 'undetermined'],
   [{granted: false, status: 'denied', canAskAgain: false}, 'denied'],
 ])('maps the permission %j to %s', async (response, expected) => {
@@ -34,10 +38,14 @@ test.each([
   expect(await createPushService().getPermission()).toBe(expected);
 });
 
-test('reports denied when the user has blocked the warnings channel', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValueOnce({granted: true});
-  Notifications.getNotificationChannelAsync.mockResolvedValueOnce({importance: 'none'});
-  expect(await createPushService().getPermission()).toBe('denied');
+test.each([
+  ['NONE', 'denied'],
+  ['LOW', 'denied'],
+  ['DEFAULT', 'granted'],
+])('maps a warnings channel of importance %s to %s', async (importance, expected) => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({granted: true, status: 'granted'});
+  Notifications.getNotificationChannelAsync.mockResolvedValueOnce({importance: AndroidImportance[importance]});
+  expect(await createPushService().getPermission()).toBe(expected);
 });
 
 test('creates the three channels before the prompt', async () => {
@@ -47,9 +55,9 @@ test('creates the three channels before the prompt', async () => {
   });
   await createPushService().requestPermission();
   expect(channelsAtPrompt).toMatchObject({
-    warnings: {importance: 'high'},
-    advisories: {importance: 'default'},
-    quiet: {importance: 'low', sound: null},
+    warnings: {importance: AndroidImportance.HIGH},
+    advisories: {importance: AndroidImportance.DEFAULT},
+    quiet: {importance: AndroidImportance.LOW, sound: null},
   });
 });
 

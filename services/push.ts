@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
 import {deviceRegistrationSchema, pushDataSchema, type PushData} from '@hail/common/schemas/devices';
-import {createNotificationChannels, isWarningChannelBlocked} from './notificationChannels';
+import {createNotificationChannels, isWarningChannelSilent} from './notificationChannels';
 import type {PushPermission, PushService, PushTap, PushToken} from './types';
 
 const pushTokenSchema = deviceRegistrationSchema.pick({platform: true, pushToken: true});
@@ -17,12 +17,15 @@ function parseTap({notification}: Notifications.NotificationResponse): PushTap {
 }
 
 async function getPermission(): Promise<PushPermission> {
-  const {granted, canAskAgain} = await Notifications.getPermissionsAsync();
-  if (granted) {
-    return (await isWarningChannelBlocked()) ? 'denied' : 'granted';
+  const {granted, status, canAskAgain, ios} = await Notifications.getPermissionsAsync();
+  if (!granted) {
+    // Android reports the status `denied` even before the first prompt.
+    return canAskAgain ? 'undetermined' : 'denied';
   }
-  // Android reports the status `denied` even before the first prompt.
-  return canAskAgain ? 'undetermined' : 'denied';
+  // On Android 13 and later, `granted` covers only the runtime permission; `status` also covers the app's switch.
+  const isEnabled = status === Notifications.PermissionStatus.GRANTED;
+  const isSilent = ios?.allowsSound === false || (await isWarningChannelSilent());
+  return isEnabled && !isSilent ? 'granted' : 'denied';
 }
 
 /** Android 13 and later shows the prompt only once a channel exists. */

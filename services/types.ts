@@ -19,7 +19,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** `undetermined` means that the system prompt can still be shown. */
+/** `undetermined`: the system prompt can still be shown. `denied`: a warning would be hidden or have no sound. */
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
 export type PushToken = Pick<DeviceRegistration, 'platform' | 'pushToken'>;
 
