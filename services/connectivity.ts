@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, {NetInfoStateType} from '@react-native-community/netinfo';
 
 import {logFailure} from 'utils/logger';
 import type {Observable} from './types';
@@ -9,7 +9,8 @@ export function createConnectivityService(foreground: Observable<boolean>): Obse
 
   return {
     subscribe(listener) {
-      const unsubscribeFromNetInfo = NetInfo.addEventListener(state => listener(state.isConnected !== false));
+      // NetInfo's `isConnected` is also false on a network whose type it does not know, such as satellite.
+      const unsubscribeFromNetInfo = NetInfo.addEventListener(({type}) => listener(type !== NetInfoStateType.none));
       // NetInfo can miss a change that happens while the app is in the background.
       const unsubscribeFromForeground = foreground.subscribe(isForeground => {
         if (isForeground) {

@@ -4,7 +4,7 @@ import * as Localization from 'expo-localization';
 import * as Location from 'expo-location';
 import * as ScreenOrientation from 'expo-screen-orientation';
 import * as SecureStore from 'expo-secure-store';
-import {AppState} from 'react-native';
+import {AppState, Dimensions} from 'react-native';
 
 import {FakeObservable} from 'dev/app/fakes/FakeObservable';
 import {createConnectivityService} from './connectivity';
@@ -54,10 +54,15 @@ describe('position', () => {
 });
 
 describe('connectivity', () => {
-  test('counts an unknown state as connected', () => {
+  test.each([
+    [{type: 'wifi', isConnected: true}, true],
+    [{type: 'unknown', isConnected: false}, true],
+    [{type: 'none', isConnected: false}, false],
+  ])('maps the state %j to %s', (state, expected) => {
     createConnectivityService(new FakeObservable(true)).subscribe(listener);
-    [true, null, false].forEach(isConnected => NetInfo.addEventListener.mock.lastCall[0]({isConnected}));
-    expect(listener.mock.calls.flat()).toEqual([true, true, false]);
+    const [emitState] = NetInfo.addEventListener.mock.lastCall;
+    emitState(state);
+    expect(listener).toHaveBeenLastCalledWith(expected);
   });
 
   test('reads the state again on foreground', () => {
@@ -82,6 +87,17 @@ test('orientation reports the initial value and each change', async () => {
   const [emitChange] = ScreenOrientation.addOrientationChangeListener.mock.lastCall;
   [PORTRAIT_UP, LANDSCAPE_RIGHT].forEach(value => emitChange({orientationInfo: {orientation: value}}));
   expect(listener.mock.calls.flat()).toEqual(['landscape', 'portrait', 'landscape']);
+});
+
+test.each([
+  [844, 390, 'landscape'],
+  [390, 844, 'portrait'],
+])('orientation maps UNKNOWN in a %ix%i window to %s', async (width, height, expected) => {
+  Dimensions.set({window: {width, height}});
+  ScreenOrientation.getOrientationAsync.mockResolvedValueOnce(ScreenOrientation.Orientation.UNKNOWN);
+  orientation.subscribe(listener);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listener).toHaveBeenLastCalledWith(expected);
 });
 
 test('links reports the launch URL and later URLs', async () => {
