@@ -62,6 +62,10 @@ test('enables the scene life cycle that the iOS 27 SDK requires', () => {
   expect(createConfig().plugins).toContainEqual(['expo-build-properties', {ios: {enableSceneSupport: true}}]);
 });
 
+test('disables right-to-left layout', () => {
+  expect(createConfig().plugins).toContainEqual(['expo-localization', {supportsRTL: false}]);
+});
+
 test('uses the warnings channel as the default notification channel', () => {
   expect(createConfig().plugins).toContainEqual([
     'expo-notifications',

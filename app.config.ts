@@ -85,6 +85,8 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-build-properties', {ios: {enableSceneSupport: true}}],
       ['expo-splash-screen', {image: './assets/adaptive-icon.png', imageWidth: 280, backgroundColor: NAVY}],
       ['expo-notifications', {icon: './assets/notification-icon.png', color: NAVY, defaultChannel: 'warnings'}],
+      // The app is in English. Android would mirror it, and break the radar slider, under a right-to-left language.
+      ['expo-localization', {supportsRTL: false}],
       ['expo-secure-store', {faceIDPermission: false}],
       [
         'expo-location',
