@@ -15,6 +15,12 @@ async function renderMap() {
   return () => act(async () => resolveToken());
 }
 
+test('does not call the SDK before the first map renders', () => {
+  createMapboxMap('pk.example');
+
+  expect(setAccessToken).not.toHaveBeenCalled();
+});
+
 test('mounts the map only after the access token is set', async () => {
   const completeTokenCall = await renderMap();
   expect(setAccessToken).toHaveBeenCalledWith('pk.example');

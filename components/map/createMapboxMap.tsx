@@ -4,13 +4,18 @@ import {Suspense, use, type ComponentType, type ReactElement} from 'react';
 import {MapboxMap} from './MapboxMap';
 import type {MapViewProps} from './types';
 
-/** Configures the Mapbox SDK and returns a map that mounts only after `accessToken` is set, as the SDK requires. */
+/** Returns a map that mounts only after `accessToken` is set, as the Mapbox SDK requires. */
 export function createMapboxMap(accessToken: string): ComponentType<MapViewProps> {
-  // On Android, setTelemetryEnabled creates a temporary map view, so it needs the token too.
-  const configuration = setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
+  let configuration: Promise<void> | undefined;
+
+  // On Android, setTelemetryEnabled creates a map view on the UI thread. That needs the token and would delay a launch.
+  function configureSdk(): Promise<void> {
+    configuration ??= setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
+    return configuration;
+  }
 
   function ConfiguredMap(props: MapViewProps): ReactElement {
-    use(configuration);
+    use(configureSdk());
     return <MapboxMap {...props} />;
   }
 
