@@ -1,13 +1,21 @@
-import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
+import {StackActions, useNavigation, usePreventRemove, useRoute, type NavigationAction} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
 import {ConfirmationDialog} from 'components/content/ConfirmationDialog';
 
-/** While `hasChanges` is true, asks before the back button or gesture removes the screen. */
+/** While `hasChanges` is true, asks before any navigation removes the screen. */
 export function DiscardChangesDialog({hasChanges}: {hasChanges: boolean}): ReactElement {
   const navigation = useNavigation();
+  const route = useRoute();
   const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({data}) => setPreventedAction(data.action));
+
+  usePreventRemove(hasChanges, ({data}) => {
+    setPreventedAction(data.action);
+    // A tapped notification opens its alert above the form, and iOS presents no dialog from a covered screen.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
+    }
+  });
 
   function discardChanges(): void {
     setPreventedAction(null);
