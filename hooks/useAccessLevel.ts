@@ -4,7 +4,7 @@ import {useAppData} from './useAppData';
 
 type AccessLevel = 'signedOut' | 'signedIn' | 'entitled';
 
-/** Follows the server's last answer and not `entitlementExpiresAt`, which an offline phone cannot see renewed. */
+/** Follows the server's last response and not `entitlementExpiresAt`, which an offline phone cannot see renewed. */
 export function useAccessLevel(): AccessLevel {
   return useStore(useAppData().sessionStore, ({session}) => {
     if (session === null) {

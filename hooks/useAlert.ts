@@ -3,7 +3,7 @@ import {useAlerts} from './useAlerts';
 import {useAppData} from './useAppData';
 import {useResource, type Resource} from './useResource';
 
-/** `messageId` is the id of any message of the alert. The cached list stands in until the server answers. */
+/** `messageId` is the id of any message of the alert. The initial data comes from the cached list. */
 export function useAlert(messageId: string): Resource<Alert> {
   const {sendRequest} = useAppData();
   const list = useAlerts();

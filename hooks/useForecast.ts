@@ -22,7 +22,7 @@ export function buildForecastQuery(
   const isMonitored = location?.isMonitored === true;
   return {
     queryKey: [...QUERY_KEYS.forecast, locationId, location?.lat, location?.lon],
-    // `refetch` ignores `enabled`, and the server would answer for the previous position.
+    // `refetch` ignores `enabled`, and the server would return the forecast of the previous position.
     queryFn: ({signal}) =>
       isMonitored
         ? sendRequest({method: 'GET', path: `/locations/${locationId}/forecast`, schema: forecastSchema, signal})

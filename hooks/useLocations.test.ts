@@ -32,7 +32,7 @@ test.each(FAULTS)('has the status offline without data after the fault %s', asyn
   expect(result.current.status).toBe('offline');
 });
 
-test('is outdated 30 minutes after the last answer', async () => {
+test('is outdated 30 minutes after the last response', async () => {
   const {api, result} = await renderOutdatedLocations();
   api.fault = 'unreachable';
   await advanceTime(29 * MINUTE_MS);

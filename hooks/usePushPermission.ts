@@ -7,7 +7,7 @@ import {logFailure} from 'utils/logger';
 import {useAppData} from './useAppData';
 
 interface PushPermissionState {
-  /** Null until the system has answered. Read again each time the app returns to the foreground. */
+  /** Null until it has been read. Read again each time the app returns to the foreground. */
   permission: PushPermission | null;
   /** Shows the system prompt while that is possible, and else opens the system settings. */
   enableNotifications: () => void;

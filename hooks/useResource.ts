@@ -11,9 +11,9 @@ type ResourceContent<Data> =
 
 /** Server data as a screen needs it. After a failed refresh the previous data stays `ready`. */
 export type Resource<Data> = ResourceContent<Data> & {
-  /** The time of the server's last answer. */
+  /** The time of the server's last response. */
   updatedAt: Date | null;
-  /** True without a network, and after a request that got no usable answer. */
+  /** True without a network, and after a request that got no usable response. */
   isOffline: boolean;
   /** True when `updatedAt` is at least `STALE_AFTER_MS` old. */
   isOutdated: boolean;

@@ -7,7 +7,7 @@ import {RefusalError, UnreachableError} from './errors';
 
 export const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
 
-/** The `schema` of a request that is answered with 204. */
+/** The `schema` of a request whose response is a 204. */
 export const noContentSchema = z.void();
 
 interface ApiRequest<Result> {
@@ -53,7 +53,7 @@ export function createApiClient({apiUrl, isConnected, getSessionToken, onRefusal
     const parseBody = <Body>(bodySchema: z.ZodType<Body>): Body => {
       const result = bodySchema.safeParse(response.status === 204 ? undefined : response.data);
       if (!result.success) {
-        throw new UnreachableError(`${method} ${path} answered ${response.status} with an unexpected body`);
+        throw new UnreachableError(`${method} ${path} returned ${response.status} with an unexpected body`);
       }
       return result.data;
     };

@@ -1,6 +1,6 @@
 import type {ErrorCode, ErrorResponse} from '@hail/common/schemas/errors';
 
-/** Our server understood a request and answered with a 4xx status. */
+/** Our server understood a request and responded with a 4xx status. */
 export class RefusalError extends Error {
   readonly code: string;
 
@@ -10,7 +10,7 @@ export class RefusalError extends Error {
   }
 }
 
-/** No usable answer arrived: no network, a timeout, a 5xx status or a foreign body. The request may have had effect. */
+/** No usable response: no network, a timeout, a 5xx status or a foreign body. The request may have had effect. */
 export class UnreachableError extends Error {}
 
 /** The store has taken the payment, and our server has yet to confirm the purchase. */

@@ -8,7 +8,7 @@ interface RuntimeState {
   isConnected: boolean;
   isForeground: boolean;
   orientation: Orientation;
-  /** Null until the system has answered. */
+  /** Null until it has been read from the system. */
   pushPermission: PushPermission | null;
   hasPromptedForPush: boolean;
   /** The alert of a tapped notification, until a screen has opened it. */

@@ -5,7 +5,7 @@ import {IconButton} from 'components/content/IconButton';
 import {VStack} from 'components/core/Stack';
 import {MapOverlay, MapOverlayText, MAX_OVERLAY_FONT_SCALE} from 'components/map/MapOverlay';
 import {useNow} from 'hooks/useNow';
-import {useServices} from 'hooks/useServices';
+import {useTimeZone} from 'hooks/useTimeZone';
 import {FIXED_COLORS, RADIUS, SPACING} from 'theme';
 import {formatTime} from 'utils/formatTime';
 import {formatFrameAge} from './formatFrameAge';
@@ -24,7 +24,7 @@ interface PlaybackControlsProps {
 export function PlaybackControls({playback, frameCount, frameTime}: PlaybackControlsProps): ReactElement {
   const {isPlaying, frameIndex, frameStatus, togglePlayback, selectFrame} = playback;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_OVERLAY_FONT_SCALE);
-  const time = formatTime(frameTime, useServices().locale.getTimeZone());
+  const time = formatTime(frameTime, useTimeZone());
   const age = formatFrameAge(frameTime, useNow());
 
   return (

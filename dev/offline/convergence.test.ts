@@ -40,8 +40,8 @@ class SimulatedPhone {
     const {method, url, headers} = request;
     const serverRequest = Promise.resolve(this.api.inject({method, url, headers, body}));
     this.serverRequests.push(serverRequest);
-    const answer = await serverRequest;
-    return fault === 'lostResponse' ? response.destroy() : response.writeHead(answer.statusCode).end(answer.body);
+    const {statusCode, payload} = await serverRequest;
+    return fault === 'lostResponse' ? response.destroy() : response.writeHead(statusCode).end(payload);
   }
 
   async launch() {

@@ -14,7 +14,7 @@ import {useUnits} from 'hooks/useUnits';
 import {useUpdateSettings} from 'hooks/useUpdateSettings';
 import {REQUEST_TIMEOUT_MS} from 'network/apiClient';
 import {RETRY_INTERVAL_MS} from 'network/queryClient';
-import {ANSWER_TIMEOUT_MS} from './submitEdit';
+import {SUBMIT_TIMEOUT_MS} from './submitEdit';
 
 const HOME = buildLocation();
 const FARM = {name: 'Farm', ...DENVER};
@@ -73,7 +73,7 @@ describe('offline', () => {
   });
 });
 
-describe('without a usable answer', () => {
+describe('without a usable response', () => {
   test.each(['unreachable', 'hang', 'serverError', 'captivePortal', 'lostResponse'])(
     'a deletion stays queued during the fault %s and then completes without a refusal',
     async fault => {
@@ -98,12 +98,12 @@ describe('without a usable answer', () => {
     expect(app.listNames()).toEqual(['Home', 'Farm']);
   });
 
-  test('a save on a hanging connection succeeds after ANSWER_TIMEOUT_MS', async () => {
+  test('a save on a hanging connection succeeds after SUBMIT_TIMEOUT_MS', async () => {
     const app = await launchApp();
     app.api.fault = 'hang';
     await app.saveLocation(FARM);
     expect(app.getHooks().saveLocation.isPending).toBe(true);
-    await advanceTime(ANSWER_TIMEOUT_MS);
+    await advanceTime(SUBMIT_TIMEOUT_MS);
     expect(app.getHooks().saveLocation.isSuccess).toBe(true);
   });
 

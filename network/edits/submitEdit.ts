@@ -6,8 +6,8 @@ import type {Edit} from 'stores/editStore';
 import {logFailure} from 'utils/logger';
 import {undoEdit} from './undoEdit';
 
-/** Time for which a form waits for the server's answer before it leaves its edit to the queue. */
-export const ANSWER_TIMEOUT_MS = 4 * SECOND_MS;
+/** Time for which a form waits for the server's response before it leaves its edit to the queue. */
+export const SUBMIT_TIMEOUT_MS = 4 * SECOND_MS;
 
 /** Applies `edit` at once, and resolves after one attempt to send it. A refusal is stored with its explanation. */
 export async function enqueueEdit(appData: AppData, edit: Edit, id = appData.services.generateId()): Promise<void> {
@@ -22,12 +22,12 @@ export async function enqueueEdit(appData: AppData, edit: Edit, id = appData.ser
   await tasks.replayEdits.run();
 }
 
-/** Like `enqueueEdit`, but resolves after `ANSWER_TIMEOUT_MS` at the latest, and rejects with an earlier refusal. */
+/** Like `enqueueEdit`, but resolves after `SUBMIT_TIMEOUT_MS` at the latest, and rejects with an earlier refusal. */
 export function submitEdit(appData: AppData, edit: Edit): Promise<void> {
   const id = appData.services.generateId();
   return new Promise<void>((resolve, reject) => {
     appData.refusalListeners.set(id, reject);
-    setTimeout(resolve, ANSWER_TIMEOUT_MS);
+    setTimeout(resolve, SUBMIT_TIMEOUT_MS);
     enqueueEdit(appData, edit, id).then(resolve, reject);
   }).finally(() => appData.refusalListeners.delete(id));
 }

@@ -29,7 +29,7 @@ function parseRequest({method = '', url = '', ...config}: InternalAxiosRequestCo
 
 /** An in-memory server behind an axios adapter, so that screen tests run the app's real request code. */
 export class FakeApi {
-  /** With `lostResponse` the request has its effect and the app receives no answer. */
+  /** With `lostResponse` the request has its effect and the app receives no response. */
   fault: 'unreachable' | 'hang' | 'serverError' | 'captivePortal' | 'lostResponse' | null = null;
   /** The requests that have arrived, oldest first. */
   readonly requests: FakeRequest[] = [];

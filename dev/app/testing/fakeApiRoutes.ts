@@ -59,7 +59,7 @@ export type FakeRouteHandler = (request: FakeRequest, state: FakeApiState) => un
 
 export class FakeApiError extends Error {
   constructor(readonly code: ErrorCode) {
-    super(`FakeApi answered ${code}`);
+    super(`FakeApi responded with ${code}`);
   }
 }
 

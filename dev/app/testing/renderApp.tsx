@@ -4,7 +4,7 @@ import {App} from 'App';
 import type {TestPhone} from './testPhone';
 import {runAndSettle} from './time';
 
-/** Launches the whole app on `phone`, and resolves when its first requests have been answered. */
+/** Launches the whole app on `phone`, and resolves when its first requests have completed. */
 export async function renderApp({services}: TestPhone): Promise<void> {
   render(<App services={services} />);
   await runAndSettle();

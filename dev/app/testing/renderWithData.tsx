@@ -11,7 +11,7 @@ function createWrapper({services}: TestPhone): ComponentType<PropsWithChildren> 
   };
 }
 
-/** Renders `element` on the real data layer, and resolves when its first requests have been answered. */
+/** Renders `element` on the real data layer, and resolves when its first requests have completed. */
 export async function renderWithData(phone: TestPhone, element: ReactElement): Promise<void> {
   render(element, {wrapper: createWrapper(phone)});
   await runAndSettle();
