@@ -1,8 +1,11 @@
+const {availableParallelism} = require('node:os');
 const {transformIgnorePatterns} = require('jest-expo/jest-preset');
 
 process.env.TZ = 'America/Chicago';
 
 module.exports = {
+  // The default is 1 worker on 2 cores. With a cold cache, each further worker repeats the same Babel transforms.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   projects: ['ios', 'android'].map(platform => ({
     displayName: platform,
