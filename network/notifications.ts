@@ -25,13 +25,16 @@ export async function promptForPushPermission(appData: AppData): Promise<void> {
  */
 export async function registerDevice({services, sendRequest, sessionStore, runtimeStore}: AppData): Promise<void> {
   const {session} = sessionStore.getState();
-  const {pushPermission} = runtimeStore.getState();
+  const {pushPermission, registrationPendingSince} = runtimeStore.getState();
   if (session === null || pushPermission === null || pushPermission === 'undetermined') {
     return;
   }
+  runtimeStore.setState({registrationPendingSince: registrationPendingSince ?? new Date()});
   const body: DeviceRegistration = {...(await services.push.requestToken()), timeZone: services.locale.getTimeZone()};
   const path = `/devices/${session.deviceId}`;
   await sendRequest({method: 'PUT', path, body, schema: noContentSchema, sessionToken: session.token});
+  runtimeStore.setState({registrationPendingSince: null});
+  await sessionStore.saveState({registeredDeviceId: session.deviceId});
 }
 
 export function handleNotificationTap({tapStore, runtimeStore}: AppData, {tapId, alertId}: PushTap): void {

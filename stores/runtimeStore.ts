@@ -11,6 +11,8 @@ interface RuntimeState {
   /** Null until it has been read from the system. */
   pushPermission: PushPermission | null;
   hasPromptedForPush: boolean;
+  /** The time of the first attempt of a device registration that has yet to succeed. */
+  registrationPendingSince: Date | null;
   /** The alert of a tapped notification, until a screen has opened it. */
   tappedAlertId: string | null;
   isVerifyingLink: boolean;
@@ -27,6 +29,7 @@ export function createRuntimeStore(): RuntimeStore {
     orientation: 'portrait',
     pushPermission: null,
     hasPromptedForPush: false,
+    registrationPendingSince: null,
     tappedAlertId: null,
     isVerifyingLink: false,
     linkError: null,

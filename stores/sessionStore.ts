@@ -16,6 +16,8 @@ const sessionStateSchema = z.object({
   session: sessionSchema.nullable().default(null),
   /** The tokens of sessions that have ended on the phone and not yet on the server. */
   signedOutTokens: z.array(z.string()).default([]),
+  /** The `deviceId` of the last session whose push token the server accepted. */
+  registeredDeviceId: z.string().nullable().default(null),
   /** True when the server, not the user, ended the last session. */
   hasSessionExpired: z.boolean().default(false),
   signInIntent: signInIntentSchema.default('signIn'),
