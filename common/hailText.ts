@@ -1,3 +1,4 @@
+import {isShelterEvent} from './alertCatalog';
 import {MINUTE_MS} from './durations';
 import type {Units} from './schemas/accounts';
 import type {HailReason, HailRisk} from './schemas/hail';
@@ -23,6 +24,15 @@ const HAIL_SIZE_NAMES: [minSizeIn: number, name: string][] = [
 const SHELTER_WITHIN_MS = 10 * MINUTE_MS;
 
 export const SHELTER_ADVICE = 'Stay indoors, away from windows.';
+const TORNADO_ADVICE = 'Take shelter now. Stay indoors on the lowest floor, away from windows.';
+
+/** Returns the strongest advice that the NWS `events` call for, or null when none of them needs shelter. */
+export function getShelterAdvice(events: string[]): string | null {
+  if (events.includes('Tornado Warning')) {
+    return TORNADO_ADVICE;
+  }
+  return events.some(isShelterEvent) ? SHELTER_ADVICE : null;
+}
 
 export function getHailSizeName(sizeIn: number): string {
   return HAIL_SIZE_NAMES.find(([minSizeIn]) => sizeIn >= minSizeIn)?.[1] ?? 'pea';

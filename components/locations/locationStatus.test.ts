@@ -35,12 +35,18 @@ test.each([
   ['a storm in 8 minutes', buildStormRisk(8), SHELTER_ADVICE],
   [
     'a storm inside a warning',
-    {...buildStormRisk(25), activeAlerts: [buildActiveAlert('Tornado Warning')]},
+    {...buildStormRisk(25), activeAlerts: [buildActiveAlert('Severe Thunderstorm Warning')]},
     SHELTER_ADVICE,
   ],
-  ['a warning without hail', {activeAlerts: [buildActiveAlert('Tornado Warning')]}, SHELTER_ADVICE],
+  ['a warning without hail', {activeAlerts: [buildActiveAlert('Extreme Wind Warning')]}, SHELTER_ADVICE],
 ])('selects the advice for %s', (_title, overrides, expected) => {
   expect(buildLocationStatus(overrides).advice).toBe(expected);
+});
+
+test('the advice of a Tornado Warning replaces that of any other hazard', () => {
+  const activeAlerts = [buildActiveAlert('Severe Thunderstorm Warning'), buildActiveAlert('Tornado Warning')];
+
+  expect(buildLocationStatus({...buildStormRisk(25), activeAlerts}).advice).toMatch(/^Take shelter now/);
 });
 
 describe('alerts', () => {

@@ -1,6 +1,6 @@
-import {isShelterEvent, isWarningEvent} from '@hail/common/alertCatalog';
+import {isWarningEvent} from '@hail/common/alertCatalog';
 import {HOUR_MS} from '@hail/common/durations';
-import {getHailAdvice, SHELTER_ADVICE} from '@hail/common/hailText';
+import {getHailAdvice, getShelterAdvice} from '@hail/common/hailText';
 import type {Units} from '@hail/common/schemas/accounts';
 import type {Conditions} from '@hail/common/schemas/forecasts';
 import type {HailReason, HailRisk} from '@hail/common/schemas/hail';
@@ -74,11 +74,11 @@ function computeHailStatus(location: Location, timeZone: string, context: Status
 }
 
 function selectAdvice({risk, reason}: HailStatus, alerts: ActiveAlert[], now: Date): string | null {
-  const isInsideWarning = alerts.some(({event}) => isShelterEvent(event));
-  if (reason !== null && (risk === 'possible' || risk === 'imminent')) {
-    return getHailAdvice({risk, reason, isInsideWarning}, now);
+  const shelterAdvice = getShelterAdvice(alerts.map(({event}) => event));
+  if (shelterAdvice === null && reason !== null && (risk === 'possible' || risk === 'imminent')) {
+    return getHailAdvice({risk, reason, isInsideWarning: false}, now);
   }
-  return isInsideWarning ? SHELTER_ADVICE : null;
+  return shelterAdvice;
 }
 
 function formatAlertCount(count: number, isCountCurrent: boolean): string {

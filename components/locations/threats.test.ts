@@ -60,6 +60,12 @@ test('states a warning and its own hail as one threat', () => {
   ]);
 });
 
+test('the first detail of a Tornado Warning is to take shelter', () => {
+  const [threat] = computeThreats(buildAlertRisk('imminent', 'Tornado Warning', 1), {});
+
+  expect(threat.details[0]).toMatch(/^Take shelter now/);
+});
+
 test('advises shelter when any location with the hail risk is inside a warning', () => {
   const barn = {...buildStormRisk(40), activeAlerts: [buildActiveAlert('Tornado Warning', 'Extreme')]};
 

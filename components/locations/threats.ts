@@ -1,5 +1,5 @@
 import {isShelterEvent} from '@hail/common/alertCatalog';
-import {formatArrival, formatHailSize, SHELTER_ADVICE} from '@hail/common/hailText';
+import {formatArrival, formatHailSize, getShelterAdvice, SHELTER_ADVICE} from '@hail/common/hailText';
 import type {Units} from '@hail/common/schemas/accounts';
 import type {Severity} from '@hail/common/schemas/alerts';
 import {compareBySeverity, compareWarnings} from 'components/alerts/alertOrder';
@@ -59,7 +59,7 @@ function buildWarningThreat({status, warning}: WarnedLocation, statuses: Locatio
   const {id, event, severity} = warning;
   const others = statuses.filter(other => other !== status && other.alerts.some(alert => alert.event === event));
   const details = [
-    isShelterEvent(event) ? SHELTER_ADVICE : null,
+    getShelterAdvice([event]),
     isRiskFromWarning(status) ? describeHailSize(status, units) : null,
     describeOtherLocations(others),
   ];
@@ -83,6 +83,10 @@ function buildHailTitle({name, risk, reason}: LocationStatus, now: Date): string
     : `Hail may reach ${name} ${formatArrival(reason.arrivalAt, now)}`;
 }
 
+function needsShelter({advice, alerts}: LocationStatus): boolean {
+  return advice === SHELTER_ADVICE || alerts.some(({event}) => isShelterEvent(event));
+}
+
 function findHailThreat(statuses: LocationStatus[], units: Units, now: Date): Threat | undefined {
   const highestRisk = statuses.some(({risk}) => risk === 'imminent') ? 'imminent' : 'possible';
   const [first, ...others] = statuses
@@ -94,7 +98,7 @@ function findHailThreat(statuses: LocationStatus[], units: Units, now: Date): Th
   const details = [
     describeHailSize(first, units),
     // The user can be at any of the locations, so one that needs shelter decides the advice.
-    others.some(({advice}) => advice === SHELTER_ADVICE) ? SHELTER_ADVICE : first.advice,
+    [first, ...others].some(needsShelter) ? SHELTER_ADVICE : first.advice,
     describeOtherLocations(others),
   ];
   return {
@@ -113,8 +117,8 @@ export function listThreats(statuses: LocationStatus[], units: Units, now: Date)
   const warningThreat = warned && buildWarningThreat(warned, statuses, units);
   const otherStatuses = warned ? statuses.filter(status => !isStatedByWarning(status, warned)) : statuses;
   const hailThreat = findHailThreat(otherStatuses, units, now);
-  const needsShelter = warned !== undefined && isShelterEvent(warned.warning.event);
-  return (needsShelter ? [warningThreat, hailThreat] : [hailThreat, warningThreat])
+  const isWarningFirst = warned !== undefined && isShelterEvent(warned.warning.event);
+  return (isWarningFirst ? [warningThreat, hailThreat] : [hailThreat, warningThreat])
     .filter(threat => threat !== undefined)
     .sort(compareBySeverity);
 }

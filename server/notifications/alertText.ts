@@ -1,9 +1,8 @@
 import {formatInTimeZone} from 'date-fns-tz';
 import {LRUCache} from 'lru-cache';
 
-import {isShelterEvent} from '@hail/common/alertCatalog';
 import {HOUR_MS, MINUTE_MS} from '@hail/common/durations';
-import {formatHailSize, SHELTER_ADVICE} from '@hail/common/hailText';
+import {formatHailSize, getShelterAdvice} from '@hail/common/hailText';
 import type {Units} from '@hail/common/schemas/accounts';
 import type {AlertMessage} from '../noaa/alertMessage';
 import {formatNameList, joinSentences, type NotificationText} from './text';
@@ -55,13 +54,7 @@ function describeHazard({alert, units}: AlertTextInput): string {
 }
 
 function selectAdvice({alert, hailAdvice}: AlertTextInput): string | null {
-  if (alert.event === 'Tornado Warning') {
-    return 'Take shelter now. Stay indoors on the lowest floor, away from windows.';
-  }
-  if (isShelterEvent(alert.event)) {
-    return SHELTER_ADVICE;
-  }
-  return alert.hailRisk === 'none' ? null : hailAdvice;
+  return getShelterAdvice([alert.event]) ?? (alert.hailRisk === 'none' ? null : hailAdvice);
 }
 
 /** Example body: "Home: hail up to golf ball size (1.75 in) until 6:45 PM. Stay indoors, away from windows." */
