@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
@@ -7,6 +6,7 @@ import type {Alert} from '@hail/common/schemas/alerts';
 import type {RootNavigation} from 'routes';
 import {FreshnessNotice} from 'components/content/FreshnessNotice';
 import {PullToRefresh} from 'components/content/PullToRefresh';
+import {RecyclingList} from 'components/core/RecyclingList';
 import {useContentPadding} from 'components/core/useScreenInsets';
 import {SectionTitle} from 'components/text/SectionTitle';
 import {useLocations} from 'hooks/useLocations';
@@ -28,7 +28,7 @@ export function AlertList({items, freshness, onRefresh}: AlertListProps): ReactE
   const padding = useContentPadding();
   const notice = <FreshnessNotice freshness={freshness} />;
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={item => (typeof item === 'string' ? item : item.id)}
       getItemType={item => typeof item}
@@ -45,8 +45,6 @@ export function AlertList({items, freshness, onRefresh}: AlertListProps): ReactE
           )}
         </View>
       )}
-      // By default the list would scroll to keep the old rows in view, which hides a new alert above them.
-      maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={isCurrent(freshness) ? null : notice}
       ListHeaderComponentStyle={{paddingBottom: SPACING.lg}}
       ListFooterComponent={isCurrent(freshness) ? notice : null}

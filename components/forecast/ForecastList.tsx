@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import type {ViewStyle} from 'react-native';
 
@@ -6,6 +5,7 @@ import type {Forecast} from '@hail/common/schemas/forecasts';
 import {IllustratedState} from 'components/content/IllustratedState';
 import {PendingResourceState} from 'components/content/PendingResourceState';
 import {PullToRefresh} from 'components/content/PullToRefresh';
+import {RecyclingList} from 'components/core/RecyclingList';
 import {VStack} from 'components/core/Stack';
 import {SegmentedControl} from 'components/form/SegmentedControl';
 import {useNow} from 'hooks/useNow';
@@ -43,13 +43,11 @@ export function ForecastList({
   const timeZone = useTimeZone(forecast.data?.timeZone);
   const items = forecast.data ? buildForecastItems(forecast.data, range, now, timeZone) : [];
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       renderItem={({item}) => <ForecastRow item={item} />}
-      // By default the list would scroll to keep the rows in view, which hides a new warning in the header.
-      maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={
         <VStack gap="md">
           {header}
