@@ -1,4 +1,5 @@
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {enUS} from 'date-fns/locale/en-US';
 
 import {DAY_MS} from '@hail/common/durations';
 
@@ -29,7 +30,12 @@ export function formatTimeWithDay(instant: Instant, now: Date, timeZone: string)
   return `${formatInTimeZone(instant, timeZone, isWeekdayUnambiguous ? 'EEE' : 'MMM d,')} ${time}`;
 }
 
+/** Example: "CDT". In another device locale, Hermes shortens the name "GMT-5" to "GMT". */
+export function formatTimeZoneName(instant: Instant, timeZone: string): string {
+  return formatInTimeZone(instant, timeZone, 'zzz', {locale: enUS});
+}
+
 /** `formatTimeWithDay` for a `timeZone` that need not be the device's. Example: "Tue 3:42 PM CDT". */
 export function formatZonedTime(instant: Instant, now: Date, timeZone: string): string {
-  return `${formatTimeWithDay(instant, now, timeZone)} ${formatInTimeZone(instant, timeZone, 'zzz')}`;
+  return `${formatTimeWithDay(instant, now, timeZone)} ${formatTimeZoneName(instant, timeZone)}`;
 }

@@ -1,10 +1,10 @@
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Text} from 'components/text/Text';
 import {useNow} from 'hooks/useNow';
 import {RADIUS} from 'theme';
+import {formatTimeZoneName} from 'utils/formatTime';
 import type {ForecastRange} from './forecastItems';
 import {TableRow, TableSlice} from './TableRow';
 
@@ -34,7 +34,7 @@ export function TableFooter({range, timeZone}: {range: ForecastRange; timeZone: 
     'Hail risk is the chance of hail here or in the surrounding area.',
     'A dash means there is no forecast.',
     range === 'hourly'
-      ? `Times are ${formatInTimeZone(now, timeZone, 'zzz')}.`
+      ? `Times are ${formatTimeZoneName(now, timeZone)}.`
       : '* Chance of any severe weather: hail, damaging wind or a tornado.',
   ];
   return (
