@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 
-import type {DailyForecast, HourlyForecast} from '@hail/common/schemas/forecasts';
 import {HStack} from 'components/core/Stack';
 import {SectionTitle} from 'components/text/SectionTitle';
 import {Text} from 'components/text/Text';
 import {useUnits} from 'hooks/useUnits';
 import {SPACING, useColors} from 'theme';
-import {formatCalendarDate, type ForecastItem} from './forecastItems';
+import {formatCalendarDate, type DayItem, type ForecastItem, type HourItem} from './forecastItems';
 import {HailChance} from './HailChance';
 import {
   describeChance,
@@ -18,7 +17,7 @@ import {
 import {TableRow, TableSlice} from './TableRow';
 import {WindReading} from './WindReading';
 
-function HourRow({label, hour}: {label: string; hour: HourlyForecast}): ReactElement {
+function HourRow({item: {label, hour, imminentHailProb}}: {item: HourItem}): ReactElement {
   const units = useUnits();
   const phrases = [
     label,
@@ -32,12 +31,12 @@ function HourRow({label, hour}: {label: string; hour: HourlyForecast}): ReactEle
     temperature: <Text variant="small">{formatOptionalTemperature(hour.tempC, units)}</Text>,
     precipitation: <Text variant="small">{formatOptionalPercent(hour.precipProb)}</Text>,
     wind: <WindReading wind={hour} />,
-    hail: <HailChance percent={hour.hailProb} />,
+    hail: <HailChance percent={hour.hailProb} imminentPercent={imminentHailProb} />,
   };
   return <TableRow range="hourly" testID="hourly-row" accessible aria-label={`${phrases.join(', ')}.`} cells={cells} />;
 }
 
-function DayRow({label, day}: {label: string; day: DailyForecast}): ReactElement {
+function DayRow({item: {label, day, imminentHailProb}}: {item: DayItem}): ReactElement {
   const units = useUnits();
   const isAnySevere = day.hailProbKind === 'anySevere';
   const wind = {windMs: day.windMs, windDeg: null};
@@ -61,7 +60,7 @@ function DayRow({label, day}: {label: string; day: DailyForecast}): ReactElement
     ),
     precipitation: <Text variant="small">{formatOptionalPercent(day.precipProb)}</Text>,
     wind: <WindReading wind={wind} />,
-    hail: <HailChance percent={day.hailProb} isAnySevere={isAnySevere} />,
+    hail: <HailChance percent={day.hailProb} imminentPercent={imminentHailProb} isAnySevere={isAnySevere} />,
   };
   return <TableRow range="daily" testID="daily-row" accessible aria-label={`${phrases.join(', ')}.`} cells={cells} />;
 }
@@ -70,9 +69,9 @@ export function ForecastRow({item}: {item: ForecastItem}): ReactElement {
   const colors = useColors();
   switch (item.type) {
     case 'hour':
-      return <HourRow label={item.label} hour={item.hour} />;
+      return <HourRow item={item} />;
     case 'day':
-      return <DayRow label={item.label} day={item.day} />;
+      return <DayRow item={item} />;
     case 'heading':
       return (
         <TableSlice style={{backgroundColor: colors.background}}>

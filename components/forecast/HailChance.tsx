@@ -9,15 +9,23 @@ import {useAlertPreference} from 'hooks/useAlertPreference';
 import {RADIUS, SPACING, useColors} from 'theme';
 import {MISSING_VALUE} from './measurementText';
 
-type Level = 'zero' | 'low' | 'high';
+type Level = 'zero' | 'low' | 'possible' | 'imminent';
 
-const HAILSTONE_CENTERS_BY_LEVEL: Record<Level, number[]> = {zero: [], low: [8], high: [3, 8, 13]};
+const HAILSTONE_CENTERS_BY_LEVEL: Record<Level, number[]> = {
+  zero: [],
+  low: [8],
+  possible: [5, 11],
+  imminent: [3, 8, 13],
+};
 
-function getLevel(percent: number, threshold: number): Level {
+function getLevel(percent: number, imminentPercent: number, threshold: number): Level {
   if (percent === 0) {
     return 'zero';
   }
-  return percent < threshold ? 'low' : 'high';
+  if (percent < threshold) {
+    return 'low';
+  }
+  return imminentPercent < threshold ? 'possible' : 'imminent';
 }
 
 function HailIcon({level, color}: {level: Level; color: string}): ReactElement {
@@ -34,12 +42,14 @@ function HailIcon({level, color}: {level: Level; color: string}): ReactElement {
 
 interface HailChanceProps {
   percent: number | null;
+  /** The probability for the part of the row that lies in the Imminent window. */
+  imminentPercent: number;
   /** Adds the asterisk of the table's footnote. */
   isAnySevere?: boolean;
 }
 
-/** A hail probability, highlighted when it reaches the user's sensitivity threshold. */
-export function HailChance({percent, isAnySevere = false}: HailChanceProps): ReactElement {
+/** A hail probability, in the colors of the risk badge once it reaches the user's sensitivity threshold. */
+export function HailChance({percent, imminentPercent, isAnySevere = false}: HailChanceProps): ReactElement {
   const colors = useColors();
   const threshold = useAlertPreference(({hailSensitivity}) => HAIL_THRESHOLD_BY_SENSITIVITY[hailSensitivity]);
   if (percent === null) {
@@ -49,11 +59,12 @@ export function HailChance({percent, isAnySevere = false}: HailChanceProps): Rea
       </Text>
     );
   }
-  const level = getLevel(percent, threshold);
+  const level = getLevel(percent, imminentPercent, threshold);
   const {background, foreground} = {
     zero: {background: colors.card, foreground: colors.secondaryText},
     low: colors.tone.warning,
-    high: colors.hailRisk.possible,
+    possible: colors.hailRisk.possible,
+    imminent: colors.hailRisk.imminent,
   }[level];
   return (
     <HStack testID={`${level}-hail-chance`} style={[styles.pill, {backgroundColor: background}]}>

@@ -1,5 +1,5 @@
 import {buildForecast} from 'dev/app/testing/builders';
-import {getTestTime} from 'dev/app/testing/time';
+import {getTestTime, TEST_NOW} from 'dev/app/testing/time';
 import {buildForecastItems} from './forecastItems';
 
 function listLabels(range, elapsedMinutes, timeZone = 'America/Chicago') {
@@ -25,4 +25,20 @@ test('omits elapsed days', () => {
 
 test('takes the current date from the given time zone', () => {
   expect(listLabels('daily', 0, 'Pacific/Guam').slice(0, 2)).toEqual(['Today', 'Sat']);
+});
+
+describe.each(['hourly', 'daily'])('%s rows with a hailProb of 67 in the current hour', range => {
+  function buildFirstTwoItems() {
+    const forecast = buildForecast();
+    forecast.hourly[0].hailProb = 67;
+    return buildForecastItems(forecast, range, TEST_NOW, 'America/Chicago').slice(0, 2);
+  }
+
+  test('raise the precipProb of the first row only', () => {
+    expect(buildFirstTwoItems().map(({hour, day}) => (hour ?? day).precipProb)).toEqual([67, 20]);
+  });
+
+  test('have an imminentHailProb in the first row only', () => {
+    expect(buildFirstTwoItems().map(({imminentHailProb}) => imminentHailProb)).toEqual([67, 0]);
+  });
 });

@@ -70,10 +70,11 @@ describe('rows', () => {
   });
 
   test.each([
-    [39, 'low-hail-chance'],
-    [40, 'high-hail-chance'],
-  ])('at Medium sensitivity, a hailProb of %i has the icon %s', async (hailProb, expectedTestId) => {
-    await renderDetail({forecast: {hourly: [{...HOURS[0], hailProb}]}});
+    [39, 0, 'low-hail-chance'],
+    [40, 1, 'imminent-hail-chance'],
+    [40, 2, 'possible-hail-chance'],
+  ])('at Medium, a hailProb of %i in hour %i has the icon %s', async (hailProb, hourIndex, expectedTestId) => {
+    await renderDetail({forecast: {hourly: [{...HOURS[hourIndex], hailProb}]}});
 
     expect(screen.getByTestId(expectedTestId)).toBeOnTheScreen();
   });
