@@ -113,6 +113,18 @@ describe('playback', () => {
     expect(getVisibleFrameTime()).toBe(getTestTime(0));
   });
 
+  test('replaces an old frame list while another screen has the focus', async () => {
+    const phone = createTestPhone({radarFrames: buildRadarFrames().slice(0, 12)});
+    const {navigation} = await renderRadar(phone);
+    await runAndSettle(() => navigation.navigate('Settings'));
+
+    phone.api.state.radarFrames = buildRadarFrames();
+    await advanceTime(MINUTE_MS);
+
+    const {radarLayers} = screen.getByTestId('map', {includeHiddenElements: true}).props;
+    expect(radarLayers).toMatchObject([{time: getTestTime(0)}]);
+  });
+
   test('waits on a frame whose tile is still loading', async () => {
     interceptOldestFrame(() => new Promise(() => undefined));
     await renderRadar();

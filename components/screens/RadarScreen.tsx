@@ -5,12 +5,14 @@ import {LoadFailureState} from 'components/content/LoadFailureState';
 import {LoadingState} from 'components/content/LoadingState';
 import {ScrollScreen} from 'components/core/Screen';
 import {RadarMap} from 'components/radar/RadarMap';
+import {useIsForeground} from 'hooks/useIsForeground';
 import {useIsScreenVisible} from 'hooks/useIsScreenVisible';
 import {useRadarFrames} from 'hooks/useRadarFrames';
 
 export function RadarScreen({navigation, route}: TabScreenProps<'Radar'>): ReactElement {
   const isVisible = useIsScreenVisible();
-  const frameList = useRadarFrames(isVisible);
+  // The list also refreshes behind another tab, because the server refuses the tiles of an old list.
+  const frameList = useRadarFrames(useIsForeground());
   const [attemptCount, setAttemptCount] = useState(0);
 
   // A new map requests the style and the tiles that failed again.
