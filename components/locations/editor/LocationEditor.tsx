@@ -12,7 +12,7 @@ import {SearchField} from 'components/form/SearchField';
 import {TextField} from 'components/form/TextField';
 import {useOrientation} from 'hooks/useOrientation';
 import type {SavedLocation} from 'network/edits/applyEdits';
-import {SPACING, useColors} from 'theme';
+import {SPACING} from 'theme';
 import {DeleteLocationButton} from './DeleteLocationButton';
 import {PinMap} from './PinMap';
 import {PinStatus} from './PinStatus';
@@ -29,13 +29,14 @@ interface LocationEditorProps {
 }
 
 export function LocationEditor({location, isFinished, onFinish}: LocationEditorProps): ReactElement {
-  const colors = useColors();
   const padding = useContentPadding();
   const isLandscape = useOrientation() === 'landscape';
   const form = useLocationForm(location, onFinish);
   const placement = usePinPlacement(location, form.setPosition);
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
+  // The results replace the form, and in portrait the map too. The map stays mounted, so it does not reload.
+  const isMapCollapsed = isSearching && !isLandscape;
 
   function closeSearch(): void {
     Keyboard.dismiss();
@@ -50,22 +51,28 @@ export function LocationEditor({location, isFinished, onFinish}: LocationEditorP
 
   return (
     <Screen>
-      <VStack flex={1} gap="md" style={padding}>
-        <SearchField
-          label="Town, ZIP code or address"
-          value={query}
-          onChangeText={setQuery}
-          maxLength={MAX_GEOCODE_QUERY_LENGTH}
-          autoCapitalize="words"
-        />
-        <VStack flex={1}>
-          <VStack flex={1} gap="md" aria-hidden={isSearching} style={isLandscape && styles.row}>
+      <VStack flex={1} gap={isMapCollapsed ? undefined : 'md'} style={[padding, isLandscape && styles.row]}>
+        <VStack flex={isMapCollapsed ? undefined : 1} gap="md">
+          <SearchField
+            label="Town, ZIP code or address"
+            value={query}
+            onChangeText={setQuery}
+            maxLength={MAX_GEOCODE_QUERY_LENGTH}
+            autoCapitalize="words"
+          />
+          <VStack aria-hidden={isMapCollapsed} style={isMapCollapsed ? styles.collapsed : styles.expanded}>
             <PinMap position={form.position} placement={placement} />
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              style={isLandscape ? styles.formBesideMap : styles.formUnderMap}
-              contentContainerStyle={styles.formContent}>
+          </VStack>
+        </VStack>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={isLandscape || isSearching ? styles.expanded : styles.formUnderMap}
+          contentContainerStyle={styles.formContent}>
+          {isSearching ? (
+            <SearchResults query={query} onSelect={selectSearchResult} onCancel={closeSearch} />
+          ) : (
+            <>
               <PinStatus form={form} placement={placement} />
               <TextField
                 control={form.control}
@@ -84,16 +91,9 @@ export function LocationEditor({location, isFinished, onFinish}: LocationEditorP
                   onPress={form.submit}
                 />
               </HStack>
-            </ScrollView>
-          </VStack>
-          {isSearching && (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={[StyleSheet.absoluteFill, {backgroundColor: colors.background}]}>
-              <SearchResults query={query} onSelect={selectSearchResult} onCancel={closeSearch} />
-            </ScrollView>
+            </>
           )}
-        </VStack>
+        </ScrollView>
       </VStack>
       <DiscardChangesDialog hasChanges={form.isDirty && !isFinished} />
     </Screen>
@@ -102,7 +102,8 @@ export function LocationEditor({location, isFinished, onFinish}: LocationEditorP
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  formBesideMap: {flex: 1},
+  expanded: {flex: 1},
+  collapsed: {height: 0, overflow: 'hidden'},
   // With large text the form scrolls, so that the map stays visible.
   formUnderMap: {flexGrow: 0, maxHeight: '65%'},
   formContent: {gap: SPACING.md},
