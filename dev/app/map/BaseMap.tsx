@@ -2,7 +2,7 @@ import {memo, useId, type ReactElement} from 'react';
 import {Circle, Defs, G, Path, Pattern, Rect} from 'react-native-svg';
 
 import type {MapStyle} from 'components/map/types';
-import {buildOutlinePath, COUNTY_OUTLINES, STATE_OUTLINES} from './outlines';
+import {buildOutlinePath, COUNTY_OUTLINES, FOREIGN_OUTLINES, STATE_OUTLINES} from './outlines';
 import {getZoom, type Viewport} from './viewport';
 
 const MIN_COUNTY_ZOOM = 5;
@@ -24,6 +24,7 @@ export const BaseMap = memo(function BaseMap({
   const patternId = useId();
   const colors = COLORS_BY_STYLE[mapStyle];
   const statePath = buildOutlinePath(viewport, STATE_OUTLINES);
+  const landFill = mapStyle === 'standard' ? '#F3F0E7' : `url(#${patternId})`;
 
   return (
     <G>
@@ -43,7 +44,8 @@ export const BaseMap = memo(function BaseMap({
         </Pattern>
       </Defs>
       <Rect width={viewport.width} height={viewport.height} fill={colors.water} />
-      <Path d={statePath} fill={mapStyle === 'standard' ? '#F3F0E7' : `url(#${patternId})`} />
+      <Path d={buildOutlinePath(viewport, FOREIGN_OUTLINES)} fill={landFill} stroke={colors.countyBorder} />
+      <Path d={statePath} fill={landFill} />
       {getZoom(viewport) >= MIN_COUNTY_ZOOM && (
         <Path d={buildOutlinePath(viewport, COUNTY_OUTLINES)} fill="none" stroke={colors.countyBorder} />
       )}

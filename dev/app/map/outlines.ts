@@ -1,6 +1,7 @@
 import {feature} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
-import atlasJson from 'us-atlas/counties-10m.json';
+import usAtlasJson from 'us-atlas/counties-10m.json';
+import worldAtlasJson from 'world-atlas/countries-50m.json';
 
 import type {AreaGeometry} from '@hail/common/schemas/primitives';
 import {computeBounds, listRings, listVertices} from 'components/map/bounds';
@@ -8,20 +9,31 @@ import type {MapBounds} from 'components/map/types';
 import {toScreenPoint, type Viewport} from './viewport';
 
 interface Outline {
+  name: string;
   geometry: AreaGeometry;
   bounds: MapBounds;
 }
 
-const atlas = atlasJson as unknown as Topology<Record<'states' | 'counties', GeometryCollection>>;
+/** The states replace the first. The others cross the antimeridian, where `buildAreaPath` does not cut a ring. */
+const OMITTED_COUNTRIES = ['United States of America', 'Russia', 'Fiji', 'Antarctica'];
 
-function readOutlines(collection: GeometryCollection): Outline[] {
-  return feature(atlas, collection)
-    .features.map(({geometry}) => geometry as AreaGeometry)
-    .map(geometry => ({geometry, bounds: computeBounds(listVertices(geometry))}));
+type Atlas<Name extends string> = Topology<Record<Name, GeometryCollection<{name: string}>>>;
+
+const usAtlas = usAtlasJson as unknown as Atlas<'states' | 'counties'>;
+const worldAtlas = worldAtlasJson as unknown as Atlas<'countries'>;
+
+function readOutlines<Name extends string>(atlas: Atlas<Name>, objectName: Name): Outline[] {
+  return feature(atlas, atlas.objects[objectName]).features.map(area => {
+    const geometry = area.geometry as AreaGeometry;
+    return {name: area.properties.name, geometry, bounds: computeBounds(listVertices(geometry))};
+  });
 }
 
-export const STATE_OUTLINES = readOutlines(atlas.objects.states);
-export const COUNTY_OUTLINES = readOutlines(atlas.objects.counties);
+export const STATE_OUTLINES = readOutlines(usAtlas, 'states');
+export const COUNTY_OUTLINES = readOutlines(usAtlas, 'counties');
+export const FOREIGN_OUTLINES = readOutlines(worldAtlas, 'countries').filter(
+  ({name}) => !OMITTED_COUNTRIES.includes(name),
+);
 
 /** Returns SVG path data in screen points. */
 export function buildAreaPath(viewport: Viewport, geometry: AreaGeometry): string {
