@@ -19,7 +19,7 @@ export function NoAlertsState({freshness, onRetry}: {freshness: Freshness; onRet
         illustration="location"
         title="No locations to watch"
         message="Alerts for the places you save will appear here.">
-        <Button icon="add" label="Add a location" onPress={() => navigation.navigate('LocationEditor')} />
+        <Button icon="add" label="Add location" onPress={() => navigation.navigate('LocationEditor')} />
       </IllustratedState>
     );
   }

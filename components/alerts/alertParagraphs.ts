@@ -1,4 +1,4 @@
-export interface AlertParagraph {
+interface AlertParagraph {
   /** An NWS section name such as "HAZARD" or "WHAT". */
   label: string | null;
   text: string;

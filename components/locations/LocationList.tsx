@@ -61,6 +61,8 @@ export function LocationList({statuses, isReordering, scrollRef}: LocationListPr
       enableActiveItemSnap={false}
       overDrag="vertical"
       itemEntering={null}
+      // By default a card that grows with a new warning is covered by the next one until that has moved.
+      itemsLayoutTransitionMode="reorder"
       onDragEnd={({data, fromIndex, toIndex}) => fromIndex !== toIndex && reorderLocations(data.map(({id}) => id))}
     />
   );

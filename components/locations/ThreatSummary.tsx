@@ -39,7 +39,7 @@ function ThreatBanner({threat, isPrimary}: {threat: Threat; isPrimary: boolean})
             {title}
           </EventTitle>
           {details.length > 0 && (
-            <Text variant="small" color={FIXED_COLORS.secondaryOnNavy}>
+            <Text variant="small" color={FIXED_COLORS.onNavy}>
               {details.join(isPrimary ? '\n' : ' ')}
             </Text>
           )}

@@ -5,7 +5,7 @@ import type {Point, Size} from 'components/map/types';
 const MAX_SCALE = 5;
 
 /** A scale about the frame's center, followed by a translation by `x` and `y` points. */
-export interface ZoomTransform extends Point {
+interface ZoomTransform extends Point {
   scale: number;
 }
 

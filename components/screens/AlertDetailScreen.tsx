@@ -44,5 +44,10 @@ export function AlertDetailScreen({navigation, route}: RootScreenProps<'AlertDet
     }
   }
 
-  return <ScrollScreen refreshControl={<PullToRefresh onRefresh={resource.refresh} />}>{renderContent()}</ScrollScreen>;
+  // A second notification tap changes only the parameters, and the key returns the scroll position to the title.
+  return (
+    <ScrollScreen key={route.params.alertId} refreshControl={<PullToRefresh onRefresh={resource.refresh} />}>
+      {renderContent()}
+    </ScrollScreen>
+  );
 }

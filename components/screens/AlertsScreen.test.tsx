@@ -97,7 +97,7 @@ describe('empty list', () => {
   test('leads to Add Location when the account has no locations', async () => {
     const {getCurrentRoute} = await renderAlerts(createTestPhone());
 
-    await pressControls('Add a location');
+    await pressControls('Add location');
 
     expect(getCurrentRoute().name).toBe('LocationEditor');
   });

@@ -30,7 +30,7 @@ export function PermissionRow(): ReactElement {
   return (
     <ListRow
       icon="notifications-off-outline"
-      title="Notifications are off"
+      title={permission === 'denied' ? 'Notifications are off or silent' : 'Notifications are off'}
       subtitle={permission === 'denied' ? 'Turn them on in system settings' : 'Turn them on to get alerts'}
       color={colors.error}
       accessory={externalLinkIcon}

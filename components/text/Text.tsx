@@ -20,7 +20,11 @@ export function Text({variant = 'body', isSecondary, color, align, style, ...pro
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SIZE / TEXT_STYLES[variant].fontSize}
-      style={[TEXT_STYLES[variant], {color: color ?? defaultColor, textAlign: align, flexShrink: 1}, style]}
+      style={[
+        TEXT_STYLES[variant],
+        {color: color ?? defaultColor, textAlign: align, flexShrink: 1, minWidth: 0},
+        style,
+      ]}
       {...props}
     />
   );
