@@ -1,4 +1,5 @@
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '@hail/common/durations';
+import {platformSchema} from '@hail/common/schemas/devices';
 import {ACCOUNT_JOBS} from '../accounts/jobs';
 import {pollAlerts} from '../alerts/pollAlerts';
 import {purgeAlerts} from '../alerts/purgeAlerts';
@@ -32,7 +33,12 @@ export function listScheduledJobs(settings: Settings): ScheduledJob[] {
 /** In pipeline order: an evaluation queues pushes. */
 export const QUEUE_WORKERS: QueueWorker[] = [
   {name: 'evaluate-locations', concurrency: 2, processNext: processNextEvaluation},
-  {name: 'send-pushes', concurrency: 4, processNext: sendNextPushBatch},
+  // Each platform has its own workers, so that a slow push service does not delay the other.
+  ...platformSchema.options.map((platform): QueueWorker => ({
+    name: `send-${platform}-pushes`,
+    concurrency: 4,
+    processNext: context => sendNextPushBatch(context, platform),
+  })),
 ];
 
 /** Starts the scheduled jobs and the queue workers. `context.backgroundTasks.stop()` ends them. */

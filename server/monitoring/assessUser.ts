@@ -19,7 +19,7 @@ const NOT_MONITORED: LocationAssessment = {alerts: [], hail: null};
 export function assessUser(weather: WeatherSnapshot, user: MonitoredUser, now: Date): AssessedLocation[] {
   return user.locations.map(location => {
     const {alerts, hail} =
-      user.deviceIds.length === 0 ? NOT_MONITORED : assessLocation(weather, location, user.hailSensitivity, now);
+      user.devices.length === 0 ? NOT_MONITORED : assessLocation(weather, location, user.hailSensitivity, now);
     return {
       id: location.id,
       alerts,

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 
 import {hasActiveEntitlement} from '@hail/common/entitlement';
+import type {Platform} from '@hail/common/schemas/devices';
 import type {AlertPreferences} from '@hail/common/schemas/preferences';
 import type {UserRow} from '../accounts/tables';
 import type {ZonedPosition} from '../alerts/alertIndex';
@@ -16,7 +17,7 @@ export interface MonitoredLocation extends ZonedPosition {
 export interface MonitoredUser extends AlertPreferences {
   id: string;
   /** Empty without an active entitlement. */
-  deviceIds: number[];
+  devices: {id: number; platform: Platform}[];
   locations: MonitoredLocation[];
 }
 
@@ -25,7 +26,9 @@ export async function loadMonitoredUsers(database: Database, userIds: string[], 
   const {rows} = await sql<MonitoredUser & Pick<UserRow, 'entitlement' | 'entitlementExpiresAt'>>`
     SELECT id, entitlement, entitlement_expires_at, early_hail_enabled, hail_sensitivity,
       to_json(enabled_type_codes) AS enabled_type_codes,
-      to_json(ARRAY(SELECT id FROM devices WHERE user_id = users.id)) AS device_ids,
+      (
+        SELECT coalesce(json_agg(device), '[]') FROM (SELECT id, platform FROM devices WHERE user_id = users.id) AS device
+      ) AS devices,
       (
         SELECT coalesce(json_agg(location), '[]')
         FROM (
@@ -39,5 +42,5 @@ export async function loadMonitoredUsers(database: Database, userIds: string[], 
     FROM users
     WHERE id = ANY(${userIds})
   `.execute(database);
-  return rows.map(user => (hasActiveEntitlement(user, now) ? user : {...user, deviceIds: []}));
+  return rows.map(user => (hasActiveEntitlement(user, now) ? user : {...user, devices: []}));
 }

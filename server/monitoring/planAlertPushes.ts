@@ -25,7 +25,7 @@ export function planAlertPushes(
   history: DeliveryHistory,
 ): PlannedPush[] {
   const matches = locations.flatMap(location => location.notifiableAlerts.map(alert => ({location, alert})));
-  return user.deviceIds.flatMap(deviceId => {
+  return user.devices.flatMap(({id: deviceId, platform}) => {
     const newMatches = matches.filter(({location, alert}) => !history.hasDelivery(location.id, alert.id, deviceId));
     return [...groupBy(newMatches, match => match.alert)].map(([alert, group]): PlannedPush => {
       const newLocations = group.map(match => match.location);
@@ -34,6 +34,7 @@ export function planAlertPushes(
         kind: 'nws',
         userId: user.id,
         deviceId,
+        platform,
         alertId: alert.id,
         eventKey: alert.eventKey,
         priority: getAlertPriority(alert),

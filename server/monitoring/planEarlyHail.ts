@@ -73,10 +73,11 @@ function getEarlyHailPriority({risk, reason}: EarlyHailAlertRow): Priority {
 }
 
 export function planEarlyHailPushes(user: MonitoredUser, alert: EarlyHailAlertRow): PlannedPush[] {
-  return user.deviceIds.map(deviceId => ({
+  return user.devices.map(({id: deviceId, platform}) => ({
     kind: 'earlyHail',
     userId: user.id,
     deviceId,
+    platform,
     alertId: alert.id,
     eventKey: alert.eventKey,
     priority: getEarlyHailPriority(alert),

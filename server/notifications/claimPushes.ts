@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 
 import {SECOND_MS} from '@hail/common/durations';
 import type {User} from '@hail/common/schemas/accounts';
-import type {DeviceRegistration} from '@hail/common/schemas/devices';
+import type {DeviceRegistration, Platform} from '@hail/common/schemas/devices';
 import type {HailSensitivity} from '@hail/common/schemas/preferences';
 import type {ZonedPosition} from '../alerts/alertIndex';
 import type {Database} from '../database/connection';
@@ -67,12 +67,13 @@ const LOCATIONS_QUERY = sql`
   ORDER BY sort_order
 `;
 
-/** Leases the next batch of pushes, highest priority first, with all that their content depends on. */
-export async function claimPushes(database: Database, now: Date): Promise<ClaimedPush[]> {
+/** Leases the next batch of pushes to `platform`, highest priority first, with all that their content depends on. */
+export async function claimPushes(database: Database, platform: Platform, now: Date): Promise<ClaimedPush[]> {
   // An idle queue costs this query, which is much cheaper to plan than the claim.
   const availableIds = database
     .selectFrom('pendingPushes')
     .select('id')
+    .where('platform', '=', platform)
     .where('availableAt', '<=', now)
     .orderBy('priority')
     .orderBy('availableAt');

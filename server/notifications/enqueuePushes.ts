@@ -6,7 +6,7 @@ export type PlannedDelivery = Pick<DeliveryRow, 'locationId' | 'hailRisk' | 'hai
 
 export interface PlannedPush extends Pick<
   PendingPushRow,
-  'kind' | 'deviceId' | 'alertId' | 'eventKey' | 'priority' | 'otherLocationIds'
+  'kind' | 'deviceId' | 'platform' | 'alertId' | 'eventKey' | 'priority' | 'otherLocationIds'
 > {
   userId: string;
   deliveries: PlannedDelivery[];
@@ -27,9 +27,10 @@ export async function enqueuePushes(transaction: Database, pushes: PlannedPush[]
     })),
   );
   const pushRows = pushes.map(
-    ({kind, deviceId, alertId, eventKey, priority, otherLocationIds, deliveries}): NewPendingPush => ({
+    ({kind, deviceId, platform, alertId, eventKey, priority, otherLocationIds, deliveries}): NewPendingPush => ({
       kind,
       deviceId,
+      platform,
       alertId,
       eventKey,
       priority,

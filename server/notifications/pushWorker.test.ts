@@ -8,6 +8,7 @@ import {test} from '@hail/dev/testing/serverTest';
 import {pollAlerts} from '../alerts/pollAlerts';
 import {processNextEvaluation} from '../monitoring/evaluationWorker';
 import {claimPushes, LEASE_MS} from './claimPushes';
+import {sendNextPushBatch} from './pushWorker';
 
 const FAILURE = {status: 'failed', reason: 'ServiceUnavailable'};
 
@@ -87,7 +88,7 @@ test('retries only the device whose send failed', async ({server}) => {
 test('sends a push that a crashed process claimed when its lease ends', async ({server}) => {
   await createMonitoredAccount(server);
   await queueWithoutSending(server, buildNormanAlert(server));
-  await claimPushes(server.context.database, server.clock.now);
+  await claimPushes(server.context.database, 'ios', server.clock.now);
 
   await advanceAndSend(server, LEASE_MS - 1);
   expect(listPushTitles(server)).toEqual([]);
@@ -157,6 +158,31 @@ test('sends a discarded push when its alert returns to the feed', async ({server
   await publishAlerts(server);
 
   await publishAlerts(server, warning);
+
+  expect(listPushTitles(server)).toEqual(['Tornado Warning']);
+});
+
+test('puts no push of another platform in a batch', async ({server}) => {
+  const account = await createMonitoredAccount(server);
+  const androidToken = await account.registerDevice({platform: 'android'});
+  await queueWithoutSending(server, buildNormanAlert(server));
+
+  await sendNextPushBatch(server.context, 'android');
+
+  expect(server.pushSender.attempts).toMatchObject([{token: androidToken}]);
+});
+
+test('sends the rest of a batch once when the content of one push throws', async ({server}) => {
+  const {userId} = await createMonitoredAccount(server);
+  await server.context.database
+    .updateTable('locations')
+    .set({timeZone: 'Unknown/Zone'})
+    .where('userId', '=', userId)
+    .execute();
+  await createMonitoredAccount(server);
+
+  await publishAlerts(server, buildNormanAlert(server));
+  await advanceAndSend(server, LEASE_MS);
 
   expect(listPushTitles(server)).toEqual(['Tornado Warning']);
 });

@@ -4,11 +4,13 @@ import {setImmediate} from 'node:timers/promises';
 import pRetry from 'p-retry';
 
 import {MINUTE_MS} from '@hail/common/durations';
+import type {Platform} from '@hail/common/schemas/devices';
 import type {ServerContext} from '../context';
 import {groupBy} from '../groupBy';
 import {waitForDatabaseRecovery} from '../jobs/worker';
-import {claimPushes, type ClaimedPush, type Recipient} from './claimPushes';
-import {buildNotificationContent, type NotificationContent} from './notificationContent';
+import type {WeatherSnapshot} from '../monitoring/weatherCache';
+import {claimPushes, type ClaimedPush} from './claimPushes';
+import {buildNotificationContent} from './notificationContent';
 import {discardPushes, recordAttempts, type PushAttempt} from './pushResults';
 import type {PushResult} from './transports/pushSender';
 
@@ -16,12 +18,19 @@ import type {PushResult} from './transports/pushSender';
 const SENDS_PER_EVENT_LOOP_TURN = 25;
 const RECORDING_RETRY_OPTIONS = {retries: Infinity, factor: 1, minTimeout: 200, maxRetryTime: 10 * MINUTE_MS};
 
+/** Returns null, and sends nothing, when `push` is obsolete. */
 async function sendPush(
   {pushSenders}: ServerContext,
   push: ClaimedPush,
-  {platform, pushToken}: Recipient,
-  {title, body, hasSound, isTimeSensitive, expiresAt}: NotificationContent,
-): Promise<PushAttempt> {
+  weather: WeatherSnapshot,
+  now: Date,
+): Promise<PushResult | null> {
+  const content = push.recipient && buildNotificationContent(push, push.recipient, weather, now);
+  if (push.recipient === null || content === null) {
+    return null;
+  }
+  const {platform, pushToken} = push.recipient;
+  const {title, body, hasSound, isTimeSensitive, expiresAt} = content;
   const data = push.kind === 'test' ? {} : {alertId: push.alertId};
   // An event key can exceed the 64 bytes that APNs allows in a collapse id.
   const collapseId = hash('sha256', push.eventKey, 'base64url');
@@ -30,7 +39,29 @@ async function sendPush(
     expiresAt,
     isTimeSensitive,
   });
-  return {push, result: result ?? {status: 'rejected', reason: `No push sender is configured for ${platform}`}};
+  return result ?? {status: 'rejected', reason: `No push sender is configured for ${platform}`};
+}
+
+/** An error fails its own push only. A batch that ended with it would be sent again after every lease. */
+async function sendPushes(
+  context: ServerContext,
+  pushes: ClaimedPush[],
+): Promise<{push: ClaimedPush; result: PushResult | null}[]> {
+  const weather = await context.weather.getSnapshot();
+  const now = context.getNow();
+  const sends = [];
+  for (const [index, push] of pushes.entries()) {
+    if (index % SENDS_PER_EVENT_LOOP_TURN === 0) {
+      await setImmediate();
+    }
+    sends.push(
+      sendPush(context, push, weather, now).then(
+        result => ({push, result}),
+        (error: Error): PushAttempt => ({push, result: {status: 'failed', reason: error.message}}),
+      ),
+    );
+  }
+  return Promise.all(sends);
 }
 
 function reportResults({logger, metrics}: ServerContext, results: PushResult[]): void {
@@ -54,29 +85,15 @@ async function recordWithRetries(context: ServerContext, attempts: PushAttempt[]
 }
 
 /** Claims, sends and records one batch. No transaction is open during the send. */
-export async function sendNextPushBatch(context: ServerContext): Promise<boolean> {
+export async function sendNextPushBatch(context: ServerContext, platform: Platform): Promise<boolean> {
   const {database, getNow} = context;
-  const pushes = await claimPushes(database, getNow());
+  const pushes = await claimPushes(database, platform, getNow());
   if (pushes.length === 0) {
     return false;
   }
-  const weather = await context.weather.getSnapshot();
-  const now = getNow();
-
-  const sends: Promise<PushAttempt>[] = [];
-  const obsoletePushes: ClaimedPush[] = [];
-  for (const [index, push] of pushes.entries()) {
-    if (index % SENDS_PER_EVENT_LOOP_TURN === 0) {
-      await setImmediate();
-    }
-    const content = push.recipient && buildNotificationContent(push, push.recipient, weather, now);
-    if (push.recipient === null || content === null) {
-      obsoletePushes.push(push);
-    } else {
-      sends.push(sendPush(context, push, push.recipient, content));
-    }
-  }
-  const attempts = await Promise.all(sends);
+  const outcomes = await sendPushes(context, pushes);
+  const attempts = outcomes.filter((outcome): outcome is PushAttempt => outcome.result !== null);
+  const obsoletePushes = outcomes.filter(({result}) => result === null).map(({push}) => push);
 
   reportResults(
     context,

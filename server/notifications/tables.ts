@@ -1,6 +1,6 @@
 import type {Generated, Insertable, Selectable} from 'kysely';
 
-import type {DeviceRegistration} from '@hail/common/schemas/devices';
+import type {DeviceRegistration, Platform} from '@hail/common/schemas/devices';
 import type {HailReason} from '@hail/common/schemas/hail';
 import type {RaisedHailRisk} from '../hail/hailRisk';
 import type {Priority} from './priority';
@@ -36,6 +36,7 @@ interface PendingPushTable {
   id: Generated<number>;
   kind: 'nws' | 'earlyHail' | 'test';
   deviceId: number;
+  platform: Platform;
   alertId: string;
   eventKey: string;
   locationIds: string[];

@@ -34,6 +34,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
       kind text NOT NULL CHECK (kind IN ('nws', 'earlyHail', 'test')),
       device_id bigint NOT NULL,
+      platform text COLLATE "C" NOT NULL,
       alert_id text COLLATE "C" NOT NULL,
       event_key text COLLATE "C" NOT NULL,
       location_ids uuid[] NOT NULL,
@@ -43,6 +44,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       failure_count smallint NOT NULL DEFAULT 0,
       available_at timestamptz NOT NULL
     );
-    CREATE INDEX ON pending_pushes (priority, available_at);
+    CREATE INDEX ON pending_pushes (platform, priority, available_at);
   `.execute(database);
 }
