@@ -16,6 +16,7 @@ const POSSIBLE_TITLE = 'Hail is possible at Home';
 const IMMINENT_TITLE = 'Hail may reach Home soon';
 /** With no alert type enabled, an NWS alert changes only the hail risk. */
 const EARLY_HAIL_ONLY = {enabledTypeCodes: []};
+const FAILURE = {status: 'failed', reason: 'ServiceUnavailable'};
 
 function buildWatch(server) {
   return buildNormanAlert(server, {event: 'Severe Thunderstorm Watch', durationMinutes: 8 * 60});
@@ -135,11 +136,47 @@ test('sends an update that raises the risk with sound', async ({server}) => {
 
 test('sends the remaining Possible risk when an Imminent push expired unsent', async ({server}) => {
   await createMonitoredAccount(server, EARLY_HAIL_ONLY);
-  server.pushSender.nextResults.push({status: 'failed', reason: 'ServiceUnavailable'});
+  server.pushSender.nextResults.push(FAILURE);
   await publishAlerts(server, buildWatch(server), buildHailWarning(server, '1.00'));
   server.clock.advance(HOUR_MS);
 
   await server.runCycle();
 
   expect(listPushTitles(server)).toEqual([POSSIBLE_TITLE]);
+});
+
+test('sends a tracked storm when the warning that was to announce the rise ended unsent', async ({server}) => {
+  await createMonitoredAccount(server);
+  server.pushSender.nextResults.push(FAILURE);
+  await publishAlerts(server, buildHailWarning(server, '1.00'));
+  server.noaa.alerts.features = [];
+  server.clock.advance(MINUTE_MS);
+  server.noaa.probSevere.addStorm({target: NORMAN});
+
+  await server.runCycle();
+
+  expect(listPushTitles(server)).toEqual(['Hail may reach Home in about 25 min']);
+});
+
+test('sends no early-hail push when an update replaced the unsent warning that raised the risk', async ({server}) => {
+  await createMonitoredAccount(server);
+  const warning = buildHailWarning(server, '1.00');
+  server.pushSender.nextResults.push(FAILURE);
+  await publishAlerts(server, warning);
+
+  await publishUpdate(server, warning);
+
+  expect(listPushTitles(server)).toEqual(['Severe Thunderstorm Warning']);
+});
+
+test('sends nothing for a fall to Possible when the Imminent push reached one of two devices', async ({server}) => {
+  const account = await createMonitoredAccount(server, EARLY_HAIL_ONLY);
+  await account.registerDevice();
+  server.pushSender.nextResults.push(FAILURE);
+  await publishAlerts(server, buildWatch(server), buildHailWarning(server, '1.00'));
+  server.clock.advance(HOUR_MS);
+
+  await server.runCycle();
+
+  expect(listPushTitles(server)).toEqual([IMMINENT_TITLE]);
 });

@@ -7,6 +7,7 @@ import {groupBy} from '../groupBy';
 import {requestUserEvaluation} from '../monitoring/evaluationQueue';
 import {lockUsers} from '../monitoring/userLocks';
 import type {ClaimedPush} from './claimPushes';
+import type {DeliveryRow} from './tables';
 import type {PushResult} from './transports/pushSender';
 
 const RETRY_DELAY_MS = MINUTE_MS;
@@ -33,26 +34,44 @@ async function deletePendingPushes(transaction: Database, pushes: ClaimedPush[])
 }
 
 /**
+ * Makes the hail rise that each of `deletedDeliveries` was to announce pending again, at its own level or at the lower
+ * one. A rise stays announced when another delivery of its event is queued or sent: to another device, or as an update.
+ */
+async function restorePendingRises(
+  transaction: Database,
+  deletedDeliveries: Pick<DeliveryRow, 'locationId' | 'eventKey' | 'hailRisk'>[],
+): Promise<void> {
+  const rises = deletedDeliveries
+    .filter(({hailRisk}) => hailRisk !== null)
+    .map(({locationId, eventKey, hailRisk}) => ({location: locationId, event: eventKey, risk: hailRisk}));
+  await sql`
+    UPDATE hail_states SET is_rise_pending = true
+    FROM json_to_recordset(${JSON.stringify(rises)}) AS rise (location uuid, event text, risk text)
+    WHERE hail_states.location_id = rise.location AND hail_states.risk IN (rise.risk, 'possible')
+      AND NOT EXISTS (
+        SELECT FROM deliveries WHERE location_id = rise.location AND event_key = rise.event AND status != 'failed'
+      )
+  `.execute(transaction);
+}
+
+/**
  * Undoes the queuing of obsolete pushes and has their users evaluated again. That queues a new push for each location
  * that is still under the alert, now or when the alert returns.
  */
 export async function discardPushes(database: Database, pushes: ClaimedPush[]): Promise<void> {
   const userIds = [...new Set(pushes.flatMap(push => push.recipient?.id ?? []))];
-  const earlyHailPushes = pushes.filter(push => push.kind === 'earlyHail' && push.recipient !== null);
   await database.transaction().execute(async transaction => {
     await lockUsers(transaction, userIds);
-    await transaction.deleteFrom('deliveries').where(matchDeliveries(pushes)).where('status', '=', 'queued').execute();
     await deletePendingPushes(transaction, pushes);
-    for (const [risk, group] of groupBy(earlyHailPushes, push => push.hailRisk)) {
-      const locationIds = group.flatMap(push => push.locations.map(({id}) => id));
-      // The rise was never announced, so it is pending again at its own level or at the lower one.
-      await transaction
-        .updateTable('hailStates')
-        .set({isRisePending: true})
-        .where(isAnyOf('locationId', locationIds))
-        .where('risk', 'in', [risk, 'possible'])
-        .execute();
-    }
+    const deletedDeliveries = await transaction
+      .deleteFrom('deliveries')
+      .where(matchDeliveries(pushes))
+      .where('status', '=', 'queued')
+      .returning(['userId', 'locationId', 'eventKey', 'hailRisk'])
+      .execute();
+    // The user of a removed device is not locked.
+    const lockedDeliveries = deletedDeliveries.filter(({userId}) => userIds.includes(userId));
+    await restorePendingRises(transaction, lockedDeliveries);
     await requestUserEvaluation(transaction, ...userIds);
   });
 }
