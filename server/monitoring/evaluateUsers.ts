@@ -1,5 +1,4 @@
 import type {EarlyHailAlertRow} from '../alerts/tables';
-import type {ServerContext} from '../context';
 import {insertRows} from '../database/bulkInsert';
 import type {Database} from '../database/connection';
 import {isAnyOf} from '../database/expressions';
@@ -9,7 +8,7 @@ import {loadDeliveryHistory} from './deliveryHistory';
 import {loadMonitoredUsers} from './monitoredUsers';
 import {planAlertPushes} from './planAlertPushes';
 import {planEarlyHailAlerts, planEarlyHailPushes} from './planEarlyHail';
-import {lockUsers} from './userLocks';
+import type {WeatherSnapshot} from './weatherCache';
 
 /** Returns the locations for which one of `pushes` is the early-hail notification. */
 function collectAnnouncedLocationIds(pushes: PlannedPush[]): Set<string> {
@@ -37,13 +36,13 @@ async function saveHailStates(
   await insertRows(transaction, 'hailStates', rows);
 }
 
-/** Queues every push that is due to `userIds` under the current weather. */
-export async function evaluateUsers(context: ServerContext, transaction: Database, userIds: string[]): Promise<void> {
-  await lockUsers(transaction, userIds);
-  // Read after the lock, so that a later evaluation of a user never sees older weather than an earlier one.
-  const weather = await context.weather.getSnapshot();
-  const now = context.getNow();
-
+/** Queues every push that is due to `userIds` under `weather`. `transaction` must hold `lockUsers`. */
+export async function evaluateUsers(
+  transaction: Database,
+  userIds: string[],
+  weather: WeatherSnapshot,
+  now: Date,
+): Promise<void> {
   const users = await loadMonitoredUsers(transaction, userIds, now);
   const assessments = users.map(user => ({user, locations: assessUser(weather, user, now)}));
   const allLocations = assessments.flatMap(({locations}) => locations);

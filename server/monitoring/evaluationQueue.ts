@@ -15,7 +15,7 @@ export type EvaluationScope =
   | {type: 'area'; polygons: string[]; zoneKeys: string[]; maxLocationCount: number | null}
   | {type: 'all'};
 
-async function requestEvaluation(database: Database, scope: EvaluationScope, priority: Priority): Promise<void> {
+export async function requestEvaluation(database: Database, scope: EvaluationScope, priority: Priority): Promise<void> {
   await database.insertInto('pendingEvaluations').values({scope, priority}).execute();
 }
 

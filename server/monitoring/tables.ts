@@ -12,6 +12,12 @@ export interface HailState {
 }
 
 export interface MonitoringTables {
-  pendingEvaluations: {id: Generated<number>; priority: Priority; scope: EvaluationScope};
+  pendingEvaluations: {
+    id: Generated<number>;
+    priority: Priority;
+    scope: EvaluationScope;
+    /** The end of the retry delay after a failure. */
+    availableAt: Generated<Date>;
+  };
   hailStates: HailState & {locationId: string};
 }

@@ -4,7 +4,8 @@ import {LOCK_NAMESPACES} from '../database/advisoryLocks';
 import type {Database} from '../database/connection';
 
 /**
- * Serializes evaluations and location changes of `userIds` until `transaction` ends. Take it before any row lock.
+ * Serializes evaluations and location changes of `userIds` until `transaction` ends. Take it before any row lock,
+ * and use no other connection while holding it: its waiters can exhaust the pool.
  *
  * It locks one of 256 partitions per user, chosen by the first byte of the id. Locking the rows instead would write
  * to every user in each cycle. Partitions are locked in ascending order, which rules out a deadlock.

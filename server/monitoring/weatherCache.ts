@@ -1,5 +1,6 @@
 import {LRUCache} from 'lru-cache';
 
+import {riskSourceSchema} from '@hail/common/schemas/locations';
 import type {AlertIndex} from '../alerts/alertIndex';
 import {loadAlertIndex} from '../alerts/messageStore';
 import type {Database} from '../database/connection';
@@ -43,4 +44,9 @@ export function createWeatherCache(database: Database): WeatherCache {
       return {alerts, storms, outlook, sources};
     },
   };
+}
+
+export async function isSnapshotCurrent(database: Database, weather: WeatherSnapshot): Promise<boolean> {
+  const sources = await loadSourceStatuses(database);
+  return riskSourceSchema.options.every(name => sources[name].version === weather.sources[name].version);
 }

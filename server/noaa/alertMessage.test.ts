@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 
 import {buildAlertFeature} from '@hail/dev/noaa/alertFeature';
+import {buildSquare} from '@hail/dev/testing/positions';
 import {parseAlertMessage} from './alertMessage';
 
 const NOW = new Date('2027-05-20T20:00:00Z');
@@ -61,4 +62,11 @@ test('reads ids from expiredReferences', () => {
 
 test.each(['Test', 'Exercise', 'System', 'Draft'])('ignores status %s', status => {
   expect(parseMessage({status})).toBeNull();
+});
+
+test.each([
+  {lat: 352, lon: -97},
+  {lat: 35, lon: -974},
+])('rejects a polygon around %j', position => {
+  expect(parseMessage({geometry: buildSquare(position)})).toBeNull();
 });

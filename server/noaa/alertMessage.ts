@@ -4,6 +4,7 @@ import {getEventTypeCode} from '@hail/common/alertCatalog';
 import {MAX_ALERT_ID_LENGTH, severitySchema, type Severity} from '@hail/common/schemas/alerts';
 import type {HailRisk} from '@hail/common/schemas/hail';
 import {areaGeometrySchema, type AreaGeometry} from '@hail/common/schemas/primitives';
+import {createArea} from '../geometry/area';
 import {parseDamageLevel, parseHailTags, parseVtec, type AlertParameters} from './alertParameters';
 import {parseSameCode, parseZoneUrl} from './zoneKeys';
 
@@ -48,8 +49,14 @@ export const instantSchema = z.iso
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 export const textSchema = z.string().overwrite(text => text.replace(/[\0\p{Cs}]/gu, ''));
 
+// A corrupt vertex would stretch the area over other locations, or overflow PostgreSQL's containment test.
+const alertGeometrySchema = areaGeometrySchema.refine(geometry => {
+  const [west, south, east, north] = createArea(geometry).bbox;
+  return west >= -360 && east <= 0 && south >= -90 && north <= 90;
+}, 'Expected longitudes and latitudes');
+
 const featureSchema = z.object({
-  geometry: areaGeometrySchema.nullable().default(null),
+  geometry: alertGeometrySchema.nullable().default(null),
   properties: z.object({
     id: textSchema.min(1).max(MAX_ALERT_ID_LENGTH),
     status: z.literal('Actual'),

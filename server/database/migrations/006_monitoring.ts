@@ -5,7 +5,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE pending_evaluations (
       id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
       priority smallint NOT NULL,
-      scope jsonb NOT NULL
+      scope jsonb NOT NULL,
+      available_at timestamptz NOT NULL DEFAULT '-infinity'
     );
     CREATE INDEX ON pending_evaluations (priority, id);
 
