@@ -6,7 +6,7 @@ import type {MessageSummary} from '../alerts/messageStore';
 import type {ServerContext} from '../context';
 import {getCachedConditions} from '../forecasts/conditions';
 import {hasHailForecast} from '../hail/hailRisk';
-import {hasStaleOutlookCell} from '../hail/outlook/outlookWindows';
+import {hasCurrentHailOutlook, hasStaleOutlookCell} from '../hail/outlook/outlookWindows';
 import type {WeatherSnapshot} from '../monitoring/weatherCache';
 import {isStale} from '../noaa/sourceStatus';
 import {findZoneCode} from '../noaa/zoneKeys';
@@ -20,10 +20,10 @@ function compareByUrgency(a: MessageSummary, b: MessageSummary): number {
 
 function listStaleSources(weather: WeatherSnapshot, position: Position, now: Date): RiskSource[] {
   const sources: RiskSource[] = hasHailForecast(position) ? riskSourceSchema.options : ['alerts'];
+  const isOutlookIncomplete =
+    !hasCurrentHailOutlook(weather.outlook, now) || hasStaleOutlookCell(weather.outlook, position, now);
   return sources.filter(
-    source =>
-      isStale(weather.sources[source].lastSuccessAt, now) ||
-      (source === 'outlook' && hasStaleOutlookCell(weather.outlook, position, now)),
+    source => isStale(weather.sources[source].lastSuccessAt, now) || (source === 'outlook' && isOutlookIncomplete),
   );
 }
 

@@ -54,3 +54,9 @@ export function hasStaleOutlookCell(index: OutlookIndex, position: Position, now
   const cell = index.cellByKey.get(getCellKey(position));
   return cell === undefined || isStale(addHours(cell.fetchedAt, CELL_REFRESH_INTERVAL_HOURS), now);
 }
+
+/** False after a first start between 06:00 and 12:00 UTC, when SPC serves only the periods that begin at 12:00. */
+export function hasCurrentHailOutlook({periods}: OutlookIndex, now: Date): boolean {
+  const hour = getEpochHour(now);
+  return periods.some(({kind, firstHour, endHour}) => kind === 'hail' && firstHour <= hour && hour < endHour);
+}

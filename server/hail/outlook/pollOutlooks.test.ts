@@ -117,3 +117,22 @@ test.for([
     {hailRisk: 'imminent', staleSources: expect.arrayContaining(['outlook'])},
   ]);
 });
+
+test.for([
+  {history: 'a first start', hasPolledBefore: false, isStale: true},
+  {history: 'a poll in the evening', hasPolledBefore: true, isStale: false},
+])('with day 1 on the next period after $history, stale is $isStale', async ({hasPolledBefore, isStale}, {server}) => {
+  const account = await server.createAccount();
+  await account.addLocation();
+  if (hasPolledBefore) {
+    await pollOutlooks(server.context);
+  }
+  server.clock.advance(11 * HOUR_MS);
+  const nextPeriod = {issuedAt: server.clock.now, validAt: DAY_1_END, expiresAt: addHours(DAY_1_END, 24)};
+  server.noaa.overrides.set(DAY_1_PATH, {status: 200, body: JSON.stringify(buildOutlookResponse(nextPeriod, []))});
+
+  await pollOutlooks(server.context);
+
+  const [home] = await account.listLocations();
+  expect(home.staleSources.includes('outlook')).toBe(isStale);
+});
