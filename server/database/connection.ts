@@ -9,6 +9,16 @@ import type {Schema} from './schema';
 export type Database = Kysely<Schema>;
 
 const POOL_SIZE = 24;
+const SESSION_SETTINGS = [
+  // JIT compilation takes longer than our queries run, and the default page cost assumes spinning disks.
+  'jit=off',
+  'random_page_cost=1.1',
+  // A host that loses power closes no connection. These release its locks after 20 seconds instead of 2 hours.
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=2',
+  'tcp_user_timeout=20000',
+];
 
 // Identity values and counts stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -21,8 +31,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     idleTimeoutMillis: 10 * MINUTE_MS,
     query_timeout: 2 * MINUTE_MS,
     keepAlive: true,
-    // JIT compilation takes longer than our queries run, and the default page cost assumes spinning disks.
-    options: '-c jit=off -c random_page_cost=1.1',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
   // Without these listeners a lost connection, idle or checked out, would end the process.
   pool.on('error', () => undefined);
