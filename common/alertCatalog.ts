@@ -11,7 +11,7 @@ export interface AlertType {
 }
 
 /** A type that any alert has when its `maxHailSize` is at least `minSizeIn`. */
-export interface HailAlertType extends AlertType {
+interface HailAlertType extends AlertType {
   minSizeIn: number;
 }
 

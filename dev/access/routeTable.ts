@@ -3,7 +3,7 @@ import {buildAppStoreNotification} from '../stores/FakeAppStoreApi';
 import {buildGooglePlayNotification} from '../stores/FakeGooglePlayApi';
 import {DENVER, MOORE} from '../testing/positions';
 
-export interface RouteCase {
+interface RouteCase {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** The pattern under which the route is registered. */
   path: string;

@@ -4,7 +4,7 @@ const NWS_ORIGIN = 'https://api.weather.gov';
 /** Gives cells of about 2.5 km, like the real grid. */
 const GRID_CELLS_PER_DEGREE = 40;
 
-export interface ZoneUrls {
+interface ZoneUrls {
   forecastZone: string;
   county: string;
   fireWeatherZone: string;

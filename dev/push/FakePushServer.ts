@@ -17,7 +17,7 @@ export interface ReceivedPush extends ParsedPush {
 }
 
 /** `hang` and `dropConnection` accept the push and lose its response. The others do not accept it. */
-export type ScriptedFailure = PushResponse | 'refuseStream' | 'hang' | 'dropConnection';
+type ScriptedFailure = PushResponse | 'refuseStream' | 'hang' | 'dropConnection';
 
 export interface TlsCredentials {
   key: string;

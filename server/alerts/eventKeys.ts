@@ -2,7 +2,7 @@ import type {AlertMessage, ParsedAlertMessage} from '../noaa/alertMessage';
 import type {AlertMessageRow} from './tables';
 
 export type RelatedMessage = Pick<AlertMessageRow, 'id' | 'vtecKey' | 'referencedIds' | 'eventKey'>;
-export type KeyedMessage = AlertMessage & {eventKey: string};
+type KeyedMessage = AlertMessage & {eventKey: string};
 
 function findEventKey(message: ParsedAlertMessage, eventKeyByIdentifier: Map<string, string>): string {
   const {id, vtecKey, referencedIds} = message;

@@ -15,7 +15,7 @@ export interface HailAssessment {
 }
 
 /** What each source says about one position. */
-export interface HailEvidence {
+interface HailEvidence {
   alerts: Pick<AlertMessage, 'event' | 'hailRisk' | 'maxHailSizeIn' | 'endsAt'>[];
   /** Earliest arrival first. */
   stormThreats: StormThreat[];

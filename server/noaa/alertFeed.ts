@@ -17,7 +17,7 @@ const notActualSchema = z.object({properties: z.object({status: z.enum(['Exercis
 const identifiedSchema = z.object({properties: z.object({id: textSchema})});
 
 /** Parses an /alerts/active body. Throws when it is truncated or empty, or when every feature is malformed. */
-export function parseAlertFeed(body: unknown): AlertFeed {
+function parseAlertFeed(body: unknown): AlertFeed {
   const {updated, features} = feedSchema.parse(body);
   const messageById = new Map<string, ParsedAlertMessage>();
   const malformedIds: string[] = [];

@@ -5,7 +5,7 @@ import {deviceRegistrationSchema} from '@hail/common/schemas/devices';
 import type {Position} from '@hail/common/schemas/primitives';
 import {buildLocationZoneKeys, parseZoneUrl} from './zoneKeys';
 
-export interface Point {
+interface Point {
   zoneKeys: string[];
   timeZone: string | null;
   /** Such as `TOP/32,81`. Null offshore and in American Samoa, which have zones but no forecast grid. */

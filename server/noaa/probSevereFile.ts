@@ -43,7 +43,7 @@ function closeRing(ring: Ring): Ring {
   return isDeepStrictEqual(ring[0], ring.at(-1)) ? ring : [...ring, ...ring.slice(0, 1)];
 }
 
-const timeSchema = z.string().transform(parseProbSevereTime).pipe(z.date());
+const timeSchema = z.string().transform(parseProbSevereTime).pipe(z.date('Expected a time as yyyyMMdd_HHmmss UTC'));
 const fileSchema = z.object({validTime: timeSchema, productionTime: timeSchema, features: z.array(z.unknown())});
 
 // A vertex outside the radar mosaic is corrupt, and would stretch the storm across the country.

@@ -12,7 +12,7 @@ const WEEKDAY_AFTER_MS = 12 * HOUR_MS;
 /** An alert that starts sooner than this is described as in effect. */
 const START_TIME_AFTER_MS = 15 * MINUTE_MS;
 
-export interface AlertTextInput {
+interface AlertTextInput {
   alert: Pick<AlertMessage, 'event' | 'hailRisk' | 'maxHailSizeIn' | 'startsAt' | 'endsAt'>;
   locationNames: string[];
   otherLocationNames: string[];

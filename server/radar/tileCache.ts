@@ -12,7 +12,7 @@ interface Tile extends TileCoordinates {
   timeMs: number;
 }
 
-export interface TileCache {
+interface TileCache {
   /** Returns a PNG, or throws an ApiError. Concurrent calls for one tile share one NOAA request. */
   getImage: (tile: Tile) => Promise<Buffer>;
 }
