@@ -13,11 +13,22 @@ function postText(server, body, contentType = 'application/json') {
 
 test.for([
   ['malformed JSON', '{"email":', 'application/json'],
+  ['a missing body', '', 'application/json'],
   ['a form body', 'email=a', 'application/x-www-form-urlencoded'],
 ])('returns 400 invalid_input for %s', async ([, body, contentType], {server}) => {
   const response = await postText(server, body, contentType);
 
   expect([response.statusCode, response.json().code]).toEqual([400, 'invalid_input']);
+});
+
+test.for([
+  ['DELETE', '/me'],
+  ['POST', '/auth/sign-out'],
+])('accepts %s %s with a JSON content type and no body', async ([method, url], {server}) => {
+  const {sessionToken} = await server.createAccount();
+  const headers = {authorization: `Bearer ${sessionToken}`, 'content-type': 'application/json'};
+
+  expect((await server.api.inject({method, url, headers})).statusCode).toBe(204);
 });
 
 test('returns 413 for a body over MAX_REQUEST_BODY_BYTES', async ({server}) => {

@@ -37,6 +37,14 @@ const ROUTE_REGISTRARS: ((api: Api, context: ServerContext) => void)[] = [
   registerStormRoutes,
 ];
 
+/** Many clients send a JSON content type with every request. Fastify's own parser refuses it without a body. */
+function acceptEmptyJsonBodies(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', {parseAs: 'string'}, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+}
+
 /** Builds the HTTP API. The caller starts it with `listen`. */
 export async function createApi(context: ServerContext): Promise<Api> {
   const logger: FastifyBaseLogger = context.logger;
@@ -50,6 +58,7 @@ export async function createApi(context: ServerContext): Promise<Api> {
     routerOptions: {maxParamLength: 1000},
     frameworkErrors: sendErrorResponse,
   }).withTypeProvider<ZodTypeProvider>();
+  acceptEmptyJsonBodies(api);
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(sendErrorResponse);
