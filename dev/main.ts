@@ -57,6 +57,7 @@ await runEntryPoint(async () => {
   });
   startBackgroundWork(server.dev.context);
 
+  console.log('Building the app, which takes about a minute the first time. The address to open follows.');
   const expo = spawnExpo({
     args: ['start', '--dev-client', lanAddress === undefined ? '--localhost' : '--lan', '--port', String(metroPort)],
     environment: {EXPO_PUBLIC_API_URL: server.url, REACT_NATIVE_PACKAGER_HOSTNAME: host},

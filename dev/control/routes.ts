@@ -4,7 +4,7 @@ import {z} from 'zod';
 
 import type {DevContext} from '../server/devContext';
 import {getServerFaults, updateServerFaults} from '../server/faults';
-import {refreshWeather, startScenario} from '../server/scenarios';
+import {clearHailHistory, refreshWeather, startScenario} from '../server/scenarios';
 import {buildPurchaseRequest, lapseSubscription} from '../server/subscriptions';
 import {findSignedInUserId, resetTestLogins, signInTestLogin, TEST_OWNER_CODE} from '../server/testLogins';
 import {
@@ -38,12 +38,14 @@ export function registerControlRoutes(gateway: FastifyInstance, dev: DevContext,
   });
   routes.post('/dev/reset-logins', async () => {
     await resetTestLogins(dev);
+    dev.pushSender.attempts.length = 0;
     dev.device.enqueueEvent({type: 'resume'});
   });
   routes.post('/dev/scenario', {schema: {body: z.object({scenario: scenarioSchema})}}, ({body}) =>
     startScenario(dev, body.scenario),
   );
   routes.post('/dev/cycle', () => refreshWeather(dev));
+  routes.post('/dev/clear-hail-history', () => clearHailHistory(dev));
   routes.post('/dev/faults', {schema: {body: serverFaultsSchema.partial()}}, ({body}) => updateServerFaults(dev, body));
 
   routes.post('/dev/device/settings', {schema: {body: deviceSettingsSchema.partial()}}, ({body}, reply) => {

@@ -62,6 +62,12 @@ export async function refreshWeather({context, device}: DevContext): Promise<voi
   device.enqueueEvent({type: 'resume'});
 }
 
+/** Stops earlier pushes from counting for the 3-hour rule, so that a suppressed rise of the hail risk is sent now. */
+export async function clearHailHistory(dev: DevContext): Promise<void> {
+  await dev.context.database.updateTable('deliveries').set({hailRisk: null, hailSource: null}).execute();
+  await refreshWeather(dev);
+}
+
 /** Replaces the weather of the fake NOAA and runs a cycle. */
 export async function startScenario(dev: DevContext, scenario: Scenario): Promise<void> {
   const {context, noaa} = dev;

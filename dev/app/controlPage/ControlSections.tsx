@@ -39,7 +39,7 @@ export function SignInSection({ownerCode}: Pick<ControlState, 'ownerCode'>): Rea
         Valid owner code: serial <code>{ownerCode.serial}</code>, receipt code <code>{ownerCode.receiptCode}</code>
       </p>
       <div className="row">
-        <RequestButton label="Reset these accounts" path="/dev/reset-logins" />
+        <RequestButton label="Reset these accounts and sign out" path="/dev/reset-logins" />
       </div>
     </section>
   );
@@ -124,6 +124,7 @@ export function StoreSection({device}: Pick<ControlState, 'device'>): ReactEleme
       </div>
       <div className="row">
         <RequestButton label="Lapse the subscription" path="/dev/lapse" />
+        <p>An owner has no subscription to lapse.</p>
       </div>
     </section>
   );

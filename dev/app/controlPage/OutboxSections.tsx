@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import type {ControlState} from 'dev/control/schemas';
-import {AppLink, RequestButton} from './inputs';
+import {AppLink, MailPreview, RequestButton} from './inputs';
 
 const SIGN_IN_URL_PATTERN = /http\S+\/auth\/open\S+/g;
 
@@ -22,7 +22,15 @@ export function PushSection({pushes}: Pick<ControlState, 'pushes'>): ReactElemen
   return (
     <section aria-label="Pushes">
       <h2>Pushes</h2>
-      {items.length > 0 && <p>Early hail is pushed once per level in 3 hours. To get it again, reset the accounts.</p>}
+      {items.length > 0 && (
+        <div className="row">
+          <p>
+            Early hail is pushed when the risk rises, once per level in 3 hours. To get it again, press this, then Calm,
+            then a scenario.
+          </p>
+          <RequestButton label="Skip the 3 hours" path="/dev/clear-hail-history" />
+        </div>
+      )}
       {items.length === 0 ? <p>None yet. Sign in as the owner, then choose a storm or a warning.</p> : items.reverse()}
     </section>
   );
@@ -38,7 +46,7 @@ export function MailSection({mails}: Pick<ControlState, 'mails'>): ReactElement 
       ))}
       <details>
         <summary>Show the message</summary>
-        <iframe className="mail-preview" title={subject} sandbox="" srcDoc={html} />
+        <MailPreview subject={subject} html={html} />
       </details>
     </article>
   ));

@@ -51,17 +51,39 @@ export function RequestCheckbox<Name extends string>({
   );
 }
 
-/** Opens `url` in the app, as a phone does with a verified app link. */
-export function AppLink({url}: {url: string}): ReactElement {
+/** Returns a click handler that opens `url` in the app, as a phone does with a verified app link. */
+function useAppLinkHandler(): (event: Pick<Event, 'preventDefault'>, url: string) => void {
   const {mutate} = useControlRequest('/dev/device/events');
+  return (event, url) => {
+    event.preventDefault();
+    mutate({type: 'link', url});
+  };
+}
+
+export function AppLink({url}: {url: string}): ReactElement {
+  const handleClick = useAppLinkHandler();
   return (
-    <a
-      href={url}
-      onClick={event => {
-        event.preventDefault();
-        mutate({type: 'link', url});
-      }}>
+    <a href={url} onClick={event => handleClick(event, url)}>
       {url}
     </a>
+  );
+}
+
+export function MailPreview({subject, html}: {subject: string; html: string}): ReactElement {
+  const handleClick = useAppLinkHandler();
+  function interceptLinks(frame: HTMLIFrameElement): void {
+    frame.contentDocument
+      ?.querySelectorAll('a')
+      .forEach(link => link.addEventListener('click', event => handleClick(event, link.href)));
+  }
+
+  return (
+    <iframe
+      className="mail-preview"
+      title={subject}
+      sandbox="allow-same-origin"
+      srcDoc={html}
+      onLoad={event => interceptLinks(event.currentTarget)}
+    />
   );
 }
