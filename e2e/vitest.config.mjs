@@ -5,6 +5,8 @@ export default defineProject({
     name: 'e2e',
     include: ['{bundles,deployment,flows}/*.test.ts'],
     globalSetup: ['../dev/testing/globalSetup.ts', 'browser/globalSetup.ts'],
+    // The files of a worker share its imported modules and its browser.
+    isolate: false,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

@@ -4,7 +4,7 @@ import pg from 'pg';
 
 import {StartupError} from '@hail/server/environment';
 
-export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://hail_alert:hail_alert@localhost:5432/hail_alert';
+const DATABASE_URL = process.env.DATABASE_URL || 'postgres://hail_alert:hail_alert@localhost:5432/hail_alert';
 
 const CREATE_ROLE_FIX = `As the PostgreSQL administrator, run: CREATE ROLE hail_alert LOGIN CREATEDB PASSWORD 'hail_alert';
 Or set DATABASE_URL to a role of your own that may create databases.`;
@@ -31,7 +31,7 @@ function describeFailure(error: unknown): string {
 }
 
 /** Runs a statement in the server's maintenance database. Throws a StartupError that states the fix. */
-export async function runMaintenanceQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
+async function runMaintenanceQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
   const client = new pg.Client({connectionString: buildDatabaseUrl('postgres'), connectionTimeoutMillis: 10_000});
   try {
     await client.connect();
@@ -53,7 +53,7 @@ export async function ensureDevelopmentDatabase(nameSuffix = ''): Promise<string
   return buildDatabaseUrl(name);
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop: () => Promise<void>;
 }

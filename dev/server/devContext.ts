@@ -1,13 +1,12 @@
 import {createServerContext, type ServerContext} from '@hail/server/context';
-import {openDatabase} from '@hail/server/database/openDatabase';
+import type {Database} from '@hail/server/database/connection';
 import {parseEnvironment} from '@hail/server/environment';
 import type {Logger} from '@hail/server/logger';
 import {settingsSchema} from '@hail/server/settings';
 import type {Scenario} from '../control/schemas';
 import {FakeMailer} from '../fakes/FakeMailer';
 import {FakePushSender} from '../fakes/FakePushSender';
-import {drawOutlookMap} from '../noaa/drawOutlookMap';
-import {startFakeNoaa, type FakeNoaa} from '../noaa/fakeNoaa';
+import type {FakeNoaa} from '../noaa/fakeNoaa';
 import {FakeStoreClient} from '../stores/FakeStoreClient';
 import {FakeDevice} from './FakeDevice';
 
@@ -24,22 +23,14 @@ export interface DevContext {
   device: FakeDevice;
 }
 
-export interface DevContextOptions {
-  databaseUrl: string;
+interface DevContextOptions extends Pick<DevContext, 'noaa' | 'isLive'> {
+  database: Database;
   publicUrl: string;
   logger: Logger;
-  isLive: boolean;
+  getNow: () => Date;
 }
 
-function getNow(): Date {
-  return new Date();
-}
-
-export async function createDevContext(options: DevContextOptions): Promise<DevContext> {
-  const {databaseUrl, publicUrl, logger, isLive} = options;
-  const database = await openDatabase({DATABASE_URL: databaseUrl}, logger);
-  const noaa = await startFakeNoaa(getNow);
-  noaa.spc.drawImage = drawOutlookMap;
+export function createDevContext({database, noaa, publicUrl, logger, getNow, isLive}: DevContextOptions): DevContext {
   const mailer = new FakeMailer();
   const pushSender = new FakePushSender();
   const store = new FakeStoreClient(getNow);

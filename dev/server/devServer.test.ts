@@ -61,6 +61,19 @@ test('starts a scenario at the first location of the signed-in account', async (
   expect(await listLocations(client)).toMatchObject([{activeAlertCount: 1}]);
 });
 
+test('sends a suppressed early-hail push after the hail history is cleared', async ({devServer, dev}) => {
+  const client = await signIn(devServer, 'owner');
+  await registerDevice(client);
+  for (const scenario of ['approachingStorm', 'calm', 'hailForecast']) {
+    await client.post('/dev/scenario', {scenario});
+  }
+  expect(dev.pushSender.sentPushes).toHaveLength(1);
+
+  await client.post('/dev/clear-hail-history', {});
+
+  expect(dev.pushSender.sentPushes).toHaveLength(2);
+});
+
 test('lists a newer radar frame after a scenario change', async ({devServer}) => {
   const client = await signIn(devServer, 'owner');
   const fetchNewestTimeMs = async () => Date.parse((await client.get('/radar/frames')).data.frames.at(-1).time);
@@ -118,8 +131,11 @@ test('restores a lapsed test subscriber on reset', async ({devServer}) => {
   expect((await (await signIn(devServer, 'subscriber')).get('/me')).data).toMatchObject({entitlement: 'subscriber'});
 });
 
-test('recreates purchases in the fake store after a restart on the same database', async ({databaseUrl}) => {
-  await (await startDevServer({databaseUrl, appOrigin: null})).close();
+test('recreates purchases in the fake store at a second start on the same database', async ({
+  devServer,
+  databaseUrl,
+}) => {
+  await signIn(devServer, 'subscriber');
 
   const server = await startDevServer({databaseUrl, appOrigin: null});
   const {data: purchases} = await (await signIn(server, 'subscriber')).get('/dev/purchases');

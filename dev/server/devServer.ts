@@ -1,9 +1,12 @@
 import getPort from 'get-port';
 
+import {openDatabase} from '@hail/server/database/openDatabase';
 import {createApi} from '@hail/server/http/api';
 import {createLogger, type Logger} from '@hail/server/logger';
 import {registerControlPage} from '../control/page';
 import {registerControlRoutes} from '../control/routes';
+import {drawOutlookMap} from '../noaa/drawOutlookMap';
+import {startFakeNoaa} from '../noaa/fakeNoaa';
 import {createDevContext, type DevContext} from './devContext';
 import {createGateway} from './gateway';
 import {startScenario} from './scenarios';
@@ -12,7 +15,7 @@ import {seedTestLogins} from './testLogins';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-export interface DevServerOptions {
+interface DevServerOptions {
   databaseUrl: string;
   /** The origin that serves the dev app to a browser; null when the app runs on a phone. */
   appOrigin: string | null;
@@ -30,13 +33,21 @@ export interface DevServer {
   close: () => Promise<void>;
 }
 
+function getNow(): Date {
+  return new Date();
+}
+
 /** Serves the production API on fakes, with the control routes in front. Starts no scheduled job or queue worker. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const {databaseUrl, appOrigin, preferredPort} = options;
   const {host = LOOPBACK_HOST, isLive = false, logger = createLogger('silent')} = options;
+  const database = await openDatabase({DATABASE_URL: databaseUrl}, logger);
+  const noaa = await startFakeNoaa(getNow);
+  noaa.spc.drawImage = drawOutlookMap;
+  // Another listener can take the port until the gateway listens, so it is selected after the slow steps.
   const port = await getPort({host, port: preferredPort});
   const url = `http://${host}:${port}`;
-  const dev = await createDevContext({databaseUrl, publicUrl: url, logger, isLive});
+  const dev = createDevContext({database, noaa, publicUrl: url, logger, getNow, isLive});
   const api = await createApi(dev.context);
 
   // Expo prints the app's origin with the host name localhost.

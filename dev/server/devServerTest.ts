@@ -1,25 +1,26 @@
-import {test as baseTest} from 'vitest';
-
-import {createTemporaryDatabase} from '../database/developmentDatabase';
+import {openDatabase} from '@hail/server/database/openDatabase';
+import {createLogger} from '@hail/server/logger';
+import {deleteAllRows, test as serverTest} from '../testing/serverTest';
 import type {DevContext} from './devContext';
 import {startDevServer, type DevServer} from './devServer';
 
 interface DevServerFixtures {
   appOrigin: string;
-  databaseUrl: string;
   devServer: DevServer;
   dev: DevContext;
 }
 
-/** Vitest's `test` with a dev server on a new database for each test. */
-export const test = baseTest.extend<DevServerFixtures>({
+async function clearDatabase(databaseUrl: string): Promise<void> {
+  const database = await openDatabase({DATABASE_URL: databaseUrl}, createLogger('silent'));
+  await deleteAllRows(database);
+  await database.destroy();
+}
+
+/** Vitest's `test` with a new dev server on an empty database for each test. */
+export const test = serverTest.extend<DevServerFixtures>({
   appOrigin: ['http://127.0.0.1:8081', {injected: true}],
-  databaseUrl: async ({}, provide) => {
-    const database = await createTemporaryDatabase();
-    await provide(database.url);
-    await database.drop();
-  },
   devServer: async ({databaseUrl, appOrigin}, provide) => {
+    await clearDatabase(databaseUrl);
     const server = await startDevServer({databaseUrl, appOrigin});
     await provide(server);
     await server.close();

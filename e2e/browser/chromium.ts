@@ -9,7 +9,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export const ACTION_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Returns the path of the executable. Throws a StartupError that states the fix. */
-export function findChromium(): string {
+function findChromium(): string {
   const {CHROMIUM_PATH} = process.env;
   const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES)
     .map(name => which.sync(name, {nothrow: true}))

@@ -30,7 +30,7 @@ export const test = devServerTest.extend<FlowFixtures>({
       await provide(browser);
       await browser.close();
     },
-    {scope: 'file'},
+    {scope: 'worker'},
   ],
   page: async ({browser, task}, provide) => {
     const page = await openPage(browser);

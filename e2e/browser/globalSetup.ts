@@ -20,7 +20,10 @@ export async function setup(project: TestProject): Promise<() => Promise<void>> 
   await runEntryPoint(async () => (await launchChromium()).close());
 
   // Vitest sets NODE_ENV to "test", for which Babel compiles differently.
-  const outputDirectory = await exportApp({args: ['--platform', 'web'], environment: {NODE_ENV: 'production'}});
+  const outputDirectory = await exportApp({
+    args: ['--platform', 'web', '--no-minify'],
+    environment: {NODE_ENV: 'production'},
+  });
   const server = Fastify().register(fastifyStatic, {root: outputDirectory});
   project.provide('appOrigin', await server.listen({host: '127.0.0.1', port: 0}));
 

@@ -1,6 +1,6 @@
 import type {FrameLocator, Locator, Page} from '@playwright/test';
 
-export type Scope = Page | FrameLocator;
+type Scope = Page | FrameLocator;
 
 /** A string must equal the button's whole label. */
 export function getButton(scope: Scope, name: string | RegExp): Locator {
