@@ -123,3 +123,14 @@ test('delivers a valid alert beside any mutated one', async ({server}) => {
   });
   await fc.assert(property, {seed: 1, numRuns: 60});
 });
+
+test('ends no alert after a response with an outdated body', async ({server}) => {
+  const account = await createMonitoredAccount(server);
+  server.noaa.alerts.updatedAt = server.clock.now;
+  await publishAlerts(server, buildNormanAlert(server));
+  server.clock.advance(30 * MINUTE_MS);
+
+  await publishAlerts(server);
+
+  expect(await account.listLocations()).toMatchObject([{activeAlertCount: 1}]);
+});

@@ -180,3 +180,15 @@ test('sends nothing for a fall to Possible when the Imminent push reached one of
 
   expect(listPushTitles(server)).toEqual([IMMINENT_TITLE]);
 });
+
+test('does not repeat a level whose first push awaits its retry', async ({server}) => {
+  await createMonitoredAccount(server, EARLY_HAIL_ONLY);
+  server.pushSender.nextResults.push(FAILURE);
+  await publishAlerts(server, buildWatch(server));
+  await raiseRiskAgain(server);
+  server.clock.advance(MINUTE_MS);
+
+  await server.drainQueues();
+
+  expect(listPushTitles(server)).toEqual([POSSIBLE_TITLE]);
+});

@@ -70,3 +70,11 @@ test('sends an update as the only first notification when the first send failed'
 
   expect(pushes).toMatchObject([{title: 'Severe Thunderstorm Warning', sound: true, data: {alertId: 'update'}}]);
 });
+
+test('sends an update as a first notification when the first send was rejected', async ({server}) => {
+  server.pushSender.nextResults.push({status: 'rejected', reason: 'BadTopic'});
+
+  const pushes = await publishWithUpdate(server, buildHailWarning(server, '1.00'), {id: 'update'});
+
+  expect(pushes).toMatchObject([{title: 'Severe Thunderstorm Warning', sound: true}]);
+});
