@@ -25,8 +25,8 @@ export function PushSection({pushes}: Pick<ControlState, 'pushes'>): ReactElemen
       {items.length > 0 && (
         <div className="row">
           <p>
-            Early hail is pushed when the risk rises, once per level in 3 hours. To get it again, press this, then Calm,
-            then a scenario.
+            Early hail is pushed when the risk rises, once per level in 3 hours. To get it again, press Calm, then this
+            button, then a scenario.
           </p>
           <RequestButton label="Skip the 3 hours" path="/dev/clear-hail-history" />
         </div>

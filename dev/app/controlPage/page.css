@@ -78,23 +78,13 @@ button[aria-pressed='true'] {
   border: 8px solid #152e57;
   border-radius: 24px;
   background: var(--card);
-  transform-origin: top center;
 }
 
-/* In a short window the whole frame is scaled down. The app still has its 390 by 844 viewport. */
-@media (max-height: 875px) {
-  .phone[height='844'] {
-    scale: 0.85;
-  }
-}
-@media (max-height: 746px) {
-  .phone[height='844'] {
-    scale: 0.7;
-  }
-}
 /* From this width the controls are beside the frame in both orientations, and scroll without it. */
 @media (min-width: 1280px) {
   .controls {
+    position: sticky;
+    top: 16px;
     max-height: calc(100vh - 32px);
     overflow-y: auto;
   }
