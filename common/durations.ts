@@ -9,3 +9,7 @@ export const STALE_AFTER_MS = 30 * MINUTE_MS;
 export const ALERT_RETENTION_MS = 48 * HOUR_MS;
 /** Age of the hail outlook's issue time at which it is no longer shown. */
 export const OUTLOOK_MAX_AGE_MS = 24 * HOUR_MS;
+/** A hail probability that reaches the user's threshold within this many hours makes the risk Imminent. */
+export const IMMINENT_WINDOW_HOURS = 2;
+/** Like IMMINENT_WINDOW_HOURS, for the risk Possible. */
+export const POSSIBLE_WINDOW_HOURS = 12;

@@ -1,13 +1,10 @@
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 
-import {HOUR_MS} from '@hail/common/durations';
+import {HOUR_MS, IMMINENT_WINDOW_HOURS} from '@hail/common/durations';
 import type {DailyForecast, Forecast, HourlyForecast} from '@hail/common/schemas/forecasts';
 import {getCalendarDate} from 'utils/formatTime';
 
 export type ForecastRange = 'hourly' | 'daily';
-
-/** Hail that reaches the user's threshold within this time is Imminent. */
-const IMMINENT_WINDOW_MS = 2 * HOUR_MS;
 
 interface RowItem {
   key: string;
@@ -30,7 +27,8 @@ function findHighestHailProb(hours: HourlyForecast[]): number {
 }
 
 function findImminentHailProb(hours: HourlyForecast[], now: Date): number {
-  return findHighestHailProb(hours.filter(({time}) => Date.parse(time) < now.getTime() + IMMINENT_WINDOW_MS));
+  const windowEndMs = now.getTime() + IMMINENT_WINDOW_HOURS * HOUR_MS;
+  return findHighestHailProb(hours.filter(({time}) => Date.parse(time) < windowEndMs));
 }
 
 /** Hail is precipitation, and the NWS `precipProb` can be hours older than a storm that is tracked in `hours`. */

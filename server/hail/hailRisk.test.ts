@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 import {computeHailRisk} from './hailRisk';
 
 const NOW = new Date('2027-05-20T20:00:00Z');
-const NO_EVIDENCE = {alerts: [], stormThreats: [], outlook: {next2Hours: null, next12Hours: null}};
+const NO_EVIDENCE = {alerts: [], stormThreats: [], outlook: {imminentWindowProb: null, possibleWindowProb: null}};
 const WARNING = {event: 'Severe Thunderstorm Warning', hailRisk: 'imminent', maxHailSizeIn: 1, endsAt: NOW};
 const WATCH = {event: 'Tornado Watch', hailRisk: 'possible', maxHailSizeIn: null, endsAt: NOW};
 
@@ -26,7 +26,9 @@ const THRESHOLDS = [
 ];
 
 test.each(THRESHOLDS)('at sensitivity %s, %s percent within 2 hours is Imminent', (sensitivity, threshold) => {
-  expect(computeRisk({outlook: {next2Hours: threshold, next12Hours: threshold}}, sensitivity).risk).toBe('imminent');
+  expect(computeRisk({outlook: {imminentWindowProb: threshold, possibleWindowProb: threshold}}, sensitivity).risk).toBe(
+    'imminent',
+  );
 });
 
 test.each(THRESHOLDS)('at sensitivity %s, a storm of %s percent is Imminent', (sensitivity, threshold) => {
@@ -37,13 +39,13 @@ test.each(THRESHOLDS)('at sensitivity %s, less than %s percent is no risk', (sen
   const probability = threshold - 1;
   const evidence = {
     stormThreats: [buildThreat(probability)],
-    outlook: {next2Hours: probability, next12Hours: probability},
+    outlook: {imminentWindowProb: probability, possibleWindowProb: probability},
   };
   expect(computeRisk(evidence, sensitivity)).toBeNull();
 });
 
 test('is Possible when only the 12-hour window reaches the threshold', () => {
-  expect(computeRisk({outlook: {next2Hours: 5, next12Hours: 45}})).toMatchObject({
+  expect(computeRisk({outlook: {imminentWindowProb: 5, possibleWindowProb: 45}})).toMatchObject({
     risk: 'possible',
     reason: {windowHours: 12},
   });

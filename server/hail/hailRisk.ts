@@ -1,4 +1,4 @@
-import {HOUR_MS} from '@hail/common/durations';
+import {HOUR_MS, IMMINENT_WINDOW_HOURS, POSSIBLE_WINDOW_HOURS} from '@hail/common/durations';
 import type {HailReason, HailRisk} from '@hail/common/schemas/hail';
 import {HAIL_THRESHOLD_BY_SENSITIVITY, type HailSensitivity} from '@hail/common/schemas/preferences';
 import type {Position} from '@hail/common/schemas/primitives';
@@ -77,12 +77,13 @@ export function computeHailRisk(
   const imminentReason =
     findStormReason(stormThreats, threshold) ??
     findAlertReason(alerts, 'imminent') ??
-    findOutlookReason(outlook.next2Hours, 2, threshold, now);
+    findOutlookReason(outlook.imminentWindowProb, IMMINENT_WINDOW_HOURS, threshold, now);
   if (imminentReason !== undefined) {
     return {risk: 'imminent', reason: imminentReason};
   }
   const possibleReason =
-    findAlertReason(alerts, 'possible') ?? findOutlookReason(outlook.next12Hours, 12, threshold, now);
+    findAlertReason(alerts, 'possible') ??
+    findOutlookReason(outlook.possibleWindowProb, POSSIBLE_WINDOW_HOURS, threshold, now);
   return possibleReason === undefined ? null : {risk: 'possible', reason: possibleReason};
 }
 

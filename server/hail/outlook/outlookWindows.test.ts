@@ -5,7 +5,7 @@ import {buildOutlook, buildOutlookIndex, FORECAST_START} from '@hail/dev/testing
 import {buildSquare, DENVER, NORMAN} from '@hail/dev/testing/positions';
 import {computeOutlookWindows, hasStaleOutlookCell} from './outlookWindows';
 
-const UNKNOWN_WINDOWS = {next2Hours: null, next12Hours: null};
+const UNKNOWN_WINDOWS = {imminentWindowProb: null, possibleWindowProb: null};
 
 const buildThunderSeries = (hourIndex, probability) => new Array(72).fill(0).with(hourIndex, probability);
 
@@ -16,16 +16,16 @@ describe('computeOutlookWindows', () => {
   ])('gives $expected for a 45 % outlook and $thunderProb % thunder', ({thunderProb, expected}) => {
     const index = buildOutlookIndex([buildOutlook(1, 45)], buildThunderSeries(0, thunderProb));
 
-    expect(computeOutlookWindows(index, NORMAN, FORECAST_START).next2Hours).toBe(expected);
+    expect(computeOutlookWindows(index, NORMAN, FORECAST_START).imminentWindowProb).toBe(expected);
   });
 
   test.each([
-    {hourIndex: 0, elapsedMinutes: 59, expected: {next2Hours: 45, next12Hours: 45}},
-    {hourIndex: 0, elapsedMinutes: 60, expected: {next2Hours: 0, next12Hours: 0}},
-    {hourIndex: 2, elapsedMinutes: 0, expected: {next2Hours: 0, next12Hours: 45}},
-    {hourIndex: 2, elapsedMinutes: 1, expected: {next2Hours: 45, next12Hours: 45}},
-    {hourIndex: 12, elapsedMinutes: 0, expected: {next2Hours: 0, next12Hours: 0}},
-    {hourIndex: 12, elapsedMinutes: 1, expected: {next2Hours: 0, next12Hours: 45}},
+    {hourIndex: 0, elapsedMinutes: 59, expected: {imminentWindowProb: 45, possibleWindowProb: 45}},
+    {hourIndex: 0, elapsedMinutes: 60, expected: {imminentWindowProb: 0, possibleWindowProb: 0}},
+    {hourIndex: 2, elapsedMinutes: 0, expected: {imminentWindowProb: 0, possibleWindowProb: 45}},
+    {hourIndex: 2, elapsedMinutes: 1, expected: {imminentWindowProb: 45, possibleWindowProb: 45}},
+    {hourIndex: 12, elapsedMinutes: 0, expected: {imminentWindowProb: 0, possibleWindowProb: 0}},
+    {hourIndex: 12, elapsedMinutes: 1, expected: {imminentWindowProb: 0, possibleWindowProb: 45}},
   ])(
     'counts hour $hourIndex at minute $elapsedMinutes in the windows that overlap it',
     ({hourIndex, elapsedMinutes, expected}) => {
@@ -39,8 +39,8 @@ describe('computeOutlookWindows', () => {
     const index = buildOutlookIndex([buildOutlook(1, 30), buildOutlook(2, 60)], new Array(72).fill(80));
 
     expect(computeOutlookWindows(index, NORMAN, addHours(FORECAST_START, 18))).toEqual({
-      next2Hours: 30,
-      next12Hours: 60,
+      imminentWindowProb: 30,
+      possibleWindowProb: 60,
     });
   });
 
@@ -50,7 +50,10 @@ describe('computeOutlookWindows', () => {
   ])('counts the daily figure for the 12-hour window only when the cell $name', ({thunderProb}) => {
     const index = buildOutlookIndex([buildOutlook(1, 45)], thunderProb);
 
-    expect(computeOutlookWindows(index, NORMAN, FORECAST_START)).toEqual({next2Hours: null, next12Hours: 45});
+    expect(computeOutlookWindows(index, NORMAN, FORECAST_START)).toEqual({
+      imminentWindowProb: null,
+      possibleWindowProb: 45,
+    });
   });
 
   test.each([

@@ -1,8 +1,8 @@
 import {addHours} from 'date-fns';
 
-import {HOUR_MS} from '@hail/common/durations';
+import {HOUR_MS, IMMINENT_WINDOW_HOURS, POSSIBLE_WINDOW_HOURS} from '@hail/common/durations';
 import type {Position} from '@hail/common/schemas/primitives';
-import {getEpochHour} from '../../forecasts/epochHours';
+import {getEpochHour, includesHour} from '../../forecasts/epochHours';
 import {isStale} from '../../noaa/sourceStatus';
 import {CELL_REFRESH_INTERVAL_HOURS, getCellKey, getThunderProb, type OutlookCell} from './cellGrid';
 import {findAreaProbability, type OutlookPeriod} from './outlookPeriods';
@@ -14,8 +14,8 @@ export interface OutlookIndex {
 
 /** The highest hourly hail probability of each window; null when it is unknown or the outlook is below every threshold. */
 export interface OutlookWindows {
-  next2Hours: number | null;
-  next12Hours: number | null;
+  imminentWindowProb: number | null;
+  possibleWindowProb: number | null;
 }
 
 /** Hail needs a thunderstorm, so an hour's probability is the lower of the two. Null when either is unknown. */
@@ -25,7 +25,7 @@ export function computeHourlyProbability(dailyProbability: number | null, thunde
 
 /** A window takes the highest hour that it overlaps. */
 export function computeOutlookWindows(index: OutlookIndex, position: Position, now: Date): OutlookWindows {
-  const windows: OutlookWindows = {next2Hours: null, next12Hours: null};
+  const windows: OutlookWindows = {imminentWindowProb: null, possibleWindowProb: null};
   for (const period of index.periods) {
     const dailyProbability = findAreaProbability(period.riskAreas, position);
     if (dailyProbability === undefined) {
@@ -33,13 +33,13 @@ export function computeOutlookWindows(index: OutlookIndex, position: Position, n
     }
     const cell = index.cellByKey.get(getCellKey(position));
     const fractionalHour = now.getTime() / HOUR_MS;
-    const endHour = Math.min(period.endHour, fractionalHour + 12);
+    const endHour = Math.min(period.endHour, fractionalHour + POSSIBLE_WINDOW_HOURS);
     for (let hour = Math.max(period.firstHour, getEpochHour(now)); hour < endHour; hour++) {
       const probability = computeHourlyProbability(dailyProbability, getThunderProb(cell, hour));
       // Without gridpoint data the timing is unknown, so the daily figure counts for the 12-hour window only.
-      windows.next12Hours = Math.max(windows.next12Hours ?? 0, probability ?? dailyProbability);
-      if (probability !== null && hour < fractionalHour + 2) {
-        windows.next2Hours = Math.max(windows.next2Hours ?? 0, probability);
+      windows.possibleWindowProb = Math.max(windows.possibleWindowProb ?? 0, probability ?? dailyProbability);
+      if (probability !== null && hour < fractionalHour + IMMINENT_WINDOW_HOURS) {
+        windows.imminentWindowProb = Math.max(windows.imminentWindowProb ?? 0, probability);
       }
     }
   }
@@ -58,5 +58,5 @@ export function hasStaleOutlookCell(index: OutlookIndex, position: Position, now
 /** False after a first start between 06:00 and 12:00 UTC, when SPC serves only the periods that begin at 12:00. */
 export function hasCurrentHailOutlook({periods}: OutlookIndex, now: Date): boolean {
   const hour = getEpochHour(now);
-  return periods.some(({kind, firstHour, endHour}) => kind === 'hail' && firstHour <= hour && hour < endHour);
+  return periods.some(period => period.kind === 'hail' && includesHour(period, hour));
 }
