@@ -4,6 +4,7 @@ import {z} from 'zod';
 
 import {SECOND_MS} from '@hail/common/durations';
 import {RADAR_TILE_SIZE} from '@hail/common/schemas/radar';
+import {isCompletePng} from './png';
 
 /** In degrees from -180 to 180, or in Web Mercator meters. */
 export type BoundingBox = [west: number, south: number, east: number, north: number];
@@ -30,8 +31,6 @@ export interface RadarImageRequest {
 const IMAGE_TIMEOUT_MS = 8 * SECOND_MS;
 /** An uncompressed tile has 256 kB, and a capabilities document 8 kB. */
 const MAX_RESPONSE_BYTES = 512 * 1024;
-const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
-const PNG_END_CHUNK = Buffer.from('0000000049454e44ae426082', 'hex');
 
 const timeListSchema = z
   .string()
@@ -53,13 +52,6 @@ export async function fetchScanTimes(radar: AxiosInstance, region: RadarRegion):
     maxContentLength: MAX_RESPONSE_BYTES,
   });
   return parseScanTimes(data);
-}
-
-function isCompletePng(body: Buffer): boolean {
-  return (
-    body.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE) &&
-    body.subarray(-PNG_END_CHUNK.length).equals(PNG_END_CHUNK)
-  );
 }
 
 /** Returns one tile of base reflectivity as a PNG. */
@@ -86,7 +78,7 @@ export async function fetchRadarImage(
     timeout: IMAGE_TIMEOUT_MS,
     maxContentLength: MAX_RESPONSE_BYTES,
   });
-  // GeoServer answers 200 for its failures: an XML exception, or a transparent image with a Warning header.
+  // GeoServer returns 200 for its failures: an XML exception, or a transparent image with a Warning header.
   const body = Buffer.from(data);
   if (!isCompletePng(body)) {
     throw new Error(`The GetMap response of ${body.length} bytes is not a complete PNG`);
