@@ -37,7 +37,7 @@ export interface Fault {
   expectsNoPush?: boolean;
 }
 
-export interface FaultResult {
+interface FaultResult {
   pushCount: number;
   lostCount: number;
   repeatedCount: number;
