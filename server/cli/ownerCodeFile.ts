@@ -50,7 +50,7 @@ async function findHeader(path: string): Promise<Header> {
     }
   }
   throw new StartupError(
-    `${path} has no header row in its first ${MAX_HEADER_LINE_NUMBER} lines; expected CSV with the columns serial and receipt_code`,
+    `${path} has no header row in its first ${MAX_HEADER_LINE_NUMBER} lines; expected CSV with the columns serial and receipt_code, in UTF-8 or UTF-16LE`,
   );
 }
 
