@@ -5,7 +5,7 @@ export type Environment = Record<string, string | undefined>;
 /** A fault that the operator can fix. Entry points print its message as one line, without a stack trace. */
 export class StartupError extends Error {}
 
-/** Parses `environment`, treating an empty variable as unset. Throws a StartupError that names the first bad one. */
+/** Parses `environment`, treating an empty variable as unset. Throws a StartupError naming the first invalid one. */
 export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
   const variables = Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),

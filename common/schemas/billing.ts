@@ -10,7 +10,7 @@ export const PRODUCT_ID_BY_PLAN: Record<PlanId, string> = {monthly: 'hail_alert_
 export const storeSchema = z.enum(['appStore', 'googlePlay']);
 export type Store = z.infer<typeof storeSchema>;
 
-/** Body of `POST /billing/purchases`, which answers with the updated user. */
+/** Body of `POST /billing/purchases`, which returns the updated user. */
 export const purchaseRequestSchema = z.object({
   store: storeSchema,
   /** The App Store transaction id, or the Google Play purchase token. */

@@ -39,7 +39,7 @@ export const stormListSchema = z.object({
 });
 export type StormList = z.infer<typeof stormListSchema>;
 
-/** Response of `GET /hail-outlook`, which answers 404 until the first image has been fetched. */
+/** Response of `GET /hail-outlook`, which returns 404 until the first image has been fetched. */
 export const hailOutlookSchema = z.object({
   imageUrl: z.string(),
   issuedAt: timestampSchema,

@@ -9,7 +9,7 @@ interface RouteCase {
   path: string;
   /** `accountOnly`: the path names a resource of one account, which needs an entitlement. */
   access: AccessLevel | 'accountOnly';
-  /** The answer to a caller who has access. */
+  /** The expected status for a caller who has access. */
   status: number;
   body?: object;
   query?: Record<string, string>;

@@ -8,10 +8,10 @@ import {FakeProbSevere} from './FakeProbSevere';
 import {FakeRadar} from './FakeRadar';
 import {FakeSpc} from './FakeSpc';
 
-/** A fixed response in place of the normal one, or a request that is never answered. */
+/** A fixed response in place of the normal one, or no response at all. */
 export type ResponseOverride = {status: number; body?: string | Buffer; headers?: Record<string, string>} | 'hang';
 
-/** One loopback HTTP server that answers for all four NOAA origins, in their real formats. */
+/** One loopback HTTP server that simulates all four NOAA origins, in their real formats. */
 export interface FakeNoaa {
   url: string;
   /** The server's four `*_BASE_URL` variables, set to `url`. */
@@ -25,7 +25,7 @@ export interface FakeNoaa {
   overrides: Map<string, ResponseOverride>;
   /** The path and query of each request, oldest first. */
   requestedUrls: string[];
-  /** Emits `request` before the request is answered. */
+  /** Emits `request` before the response is sent. */
   events: EventEmitter<{request: [url: string]}>;
   close: () => Promise<void>;
 }

@@ -78,7 +78,7 @@ export class FakePushServer extends EventEmitter<{push: [ReceivedPush]}> {
     await new Promise(resolve => this.server.close(resolve));
   }
 
-  /** Sends GOAWAY on each connection, and closes it after its accepted requests are answered. */
+  /** Sends GOAWAY on each connection, and closes it after responding to its accepted requests. */
   sendGoaway(): void {
     this.sessions.forEach(session => session.close());
   }

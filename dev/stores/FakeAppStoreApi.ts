@@ -53,7 +53,7 @@ export async function buildAppStoreNotification(
 export class FakeAppStoreApi {
   /** The developer's In-App Purchase key. */
   readonly keyPair = generateKeyPairSync('ec', {namedCurve: 'P-256'});
-  /** Production answers 401 for an app that was never released. */
+  /** Production returns 401 for an app that was never released. */
   isAppReleased = true;
   private readonly purchases: AppStorePurchase[] = [];
 

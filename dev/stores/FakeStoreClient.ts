@@ -8,7 +8,7 @@ import type {StoreClient, StoreSubscription} from '@hail/server/billing/storeCli
 
 const PERIOD_MS_BY_PLAN: Record<PlanId, number> = {monthly: 30 * DAY_MS, yearly: 365 * DAY_MS};
 
-/** An in-memory store. It sends no notifications: the server learns of a change when it next asks. */
+/** An in-memory store. It sends no notifications: a change takes effect at the server's next `fetchSubscription`. */
 export class FakeStoreClient implements StoreClient {
   private subscriptions: StoreSubscription[] = [];
   isFailing = false;

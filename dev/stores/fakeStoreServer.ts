@@ -8,7 +8,7 @@ import {FakeGoogleTokenServer} from '../google/FakeGoogleTokenServer';
 import {FAKE_APP_STORE_ISSUER_ID, FAKE_APP_STORE_KEY_ID, FakeAppStoreApi} from './FakeAppStoreApi';
 import {FakeGooglePlayApi} from './FakeGooglePlayApi';
 
-/** One loopback HTTP server that answers for both stores, in their real formats. */
+/** One loopback HTTP server that simulates both stores, in their real formats. */
 export interface FakeStoreServer {
   appStore: FakeAppStoreApi;
   googlePlay: FakeGooglePlayApi;

@@ -24,7 +24,7 @@ export class TestAccount {
   async fetchJson(method: InjectOptions['method'], url: string, body?: object): Promise<unknown> {
     const response = await this.sendRequest(method, url, body);
     if (response.statusCode >= 400) {
-      throw new Error(`${method} ${url} answered ${response.statusCode}: ${response.body}`);
+      throw new Error(`${method} ${url} returned ${response.statusCode}: ${response.body}`);
     }
     return response.body === '' ? undefined : response.json();
   }

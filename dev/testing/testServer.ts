@@ -20,7 +20,7 @@ import {TestAccount} from './TestAccount';
 /** 3 PM in Norman, Oklahoma. */
 export const TEST_START_TIME = new Date('2027-05-20T20:00:00Z');
 
-/** The production API and jobs on PostgreSQL, with fakes for the clock, NOAA, mail and push. Nothing runs unasked. */
+/** The production API and jobs on PostgreSQL, with fakes for the clock, NOAA, mail and push. No job is scheduled. */
 export interface TestServer {
   context: ServerContext;
   api: Api;

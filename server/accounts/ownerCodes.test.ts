@@ -22,7 +22,7 @@ function claimCode(account, code = CODE) {
 }
 
 /** Sends one claim per element of `accounts` concurrently and returns the sorted status codes. */
-async function claimConcurrently(accounts, buildCode = () => CODE) {
+async function claimCodeConcurrently(accounts, buildCode = () => CODE) {
   const responses = await Promise.all(accounts.map((account, index) => claimCode(account, buildCode(index))));
   return responses.map(response => response.statusCode).sort();
 }
@@ -69,7 +69,7 @@ describe('claims', () => {
 
   test('returns 409 when the owner code has 3 approved claims', async ({server}) => {
     const [visitor, ...owners] = await createVisitors(server, 4);
-    await claimConcurrently(owners);
+    await claimCodeConcurrently(owners);
 
     const response = await claimCode(visitor);
 
@@ -77,18 +77,20 @@ describe('claims', () => {
   });
 
   test('approves 3 of 8 concurrent claims', async ({server}) => {
-    expect(await claimConcurrently(await createVisitors(server, 8))).toEqual([200, 200, 200, 409, 409, 409, 409, 409]);
+    expect(await claimCodeConcurrently(await createVisitors(server, 8))).toEqual([
+      200, 200, 200, 409, 409, 409, 409, 409,
+    ]);
   });
 
   test('counts repeated claims of one account once', async ({server}) => {
     const owners = await createVisitors(server, 3);
 
-    expect(await claimConcurrently([...owners, ...owners])).toEqual(Array(6).fill(200));
+    expect(await claimCodeConcurrently([...owners, ...owners])).toEqual(Array(6).fill(200));
   });
 
   test('frees the claim of a deleted account', async ({server}) => {
     const [visitor, ...owners] = await createVisitors(server, 4);
-    await claimConcurrently(owners);
+    await claimCodeConcurrently(owners);
 
     await owners[0].fetchJson('DELETE', '/me');
 
@@ -109,24 +111,24 @@ describe('claims', () => {
   });
 
   test('stores neither the serial nor the receipt code', async ({server}) => {
-    await claimConcurrently(await createVisitors(server, 1));
+    await claimCodeConcurrently(await createVisitors(server, 1));
 
     expect(await listTablesContaining(server.context.database, Object.values(CODE))).toEqual([]);
   });
 });
 
 describe('guess limits', () => {
-  test('answers 10 of the concurrent failed guesses of an account', async ({server}) => {
+  test('allows 10 of the concurrent failed guesses of an account', async ({server}) => {
     const [visitor] = await createVisitors(server, 1);
 
-    const statusCodes = await claimConcurrently(Array(12).fill(visitor), () => WRONG_CODE);
+    const statusCodes = await claimCodeConcurrently(Array(12).fill(visitor), () => WRONG_CODE);
 
     expect(statusCodes).toEqual([...Array(10).fill(404), 429, 429]);
   });
 
   test('returns 429 for a valid code once the limit is exhausted', async ({server}) => {
     const [visitor] = await createVisitors(server, 1);
-    await claimConcurrently(Array(10).fill(visitor), () => WRONG_CODE);
+    await claimCodeConcurrently(Array(10).fill(visitor), () => WRONG_CODE);
 
     expect((await claimCode(visitor)).statusCode).toBe(429);
   });
@@ -134,19 +136,19 @@ describe('guess limits', () => {
   test('does not count valid codes', async ({server}) => {
     const [visitor] = await createVisitors(server, 1);
 
-    expect(await claimConcurrently(Array(12).fill(visitor))).toEqual(Array(12).fill(200));
+    expect(await claimCodeConcurrently(Array(12).fill(visitor))).toEqual(Array(12).fill(200));
   });
 
-  test('answers 30 failed guesses for one serial across accounts', async ({server}) => {
-    const statusCodes = await claimConcurrently(await createVisitors(server, 31), () => WRONG_CODE);
+  test('allows 30 failed guesses for one serial across accounts', async ({server}) => {
+    const statusCodes = await claimCodeConcurrently(await createVisitors(server, 31), () => WRONG_CODE);
 
     expect(statusCodes).toEqual([...Array(30).fill(404), 429]);
   });
 
-  test('answers 100 failed guesses from one address across accounts and serials', async ({server}) => {
+  test('allows 100 failed guesses from one address across accounts and serials', async ({server}) => {
     const buildCode = index => ({serial: `GUESS000${index}`, receiptCode: 'WRONG'});
 
-    const statusCodes = await claimConcurrently(await createVisitors(server, 101), buildCode);
+    const statusCodes = await claimCodeConcurrently(await createVisitors(server, 101), buildCode);
 
     expect(statusCodes).toEqual([...Array(100).fill(404), 429]);
   });

@@ -155,7 +155,7 @@ describe('POST /auth/verify', () => {
   test.for([
     [15 * MINUTE_MS - 1, 200],
     [15 * MINUTE_MS, 400],
-  ])('answers a token that is %i ms old with %i', async ([ageMs, statusCode], {server}) => {
+  ])('for a token that is %i ms old, returns %i', async ([ageMs, statusCode], {server}) => {
     const token = await requestToken(server);
     server.clock.advance(ageMs);
 

@@ -4,7 +4,7 @@ import {ALERT_RETENTION_MS} from '@hail/common/durations';
 import type {ServerContext} from '../context';
 
 /**
- * Deletes each event that ended 48 hours ago, with its deliveries. The old messages of an event that goes on are
+ * Deletes each event that ended 48 hours ago, with its deliveries. The old messages of an active event are
  * kept, because their ids must still open it.
  */
 export async function purgeAlerts({database, getNow}: ServerContext): Promise<void> {

@@ -44,17 +44,17 @@ test('returns willRenew false when automatic renewal is off', async ({stores}) =
   expect(await fetchNewPurchase(stores, {autoRenewStatus: 0})).toMatchObject({isActive: true, willRenew: false});
 });
 
-test('asks the sandbox when production does not know the transaction', async ({stores}) => {
+test('queries the sandbox when production has no such transaction', async ({stores}) => {
   expect(await fetchNewPurchase(stores, {environment: 'Sandbox'})).toMatchObject({isActive: true, isSandbox: true});
 });
 
-test('asks the sandbox when production answers 401 for an unreleased app', async ({stores}) => {
+test('queries the sandbox when production returns 401 for an unreleased app', async ({stores}) => {
   stores.appStore.isAppReleased = false;
 
   expect(await fetchNewPurchase(stores, {environment: 'Sandbox'})).toMatchObject({isActive: true});
 });
 
-test('rejects when production answers 401 and the sandbox does not know the transaction', async ({stores}) => {
+test('rejects when production returns 401 and the sandbox has no such transaction', async ({stores}) => {
   stores.nextResponses.push({status: 401});
 
   await expect(fetchNewPurchase(stores)).rejects.toThrow('401');

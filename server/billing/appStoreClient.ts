@@ -37,7 +37,7 @@ function signBearerToken(settings: AppStoreSettings): Promise<string> {
     .sign(settings.APP_STORE_PRIVATE_KEY_FILE);
 }
 
-/** Asks Apple's production environment, then its sandbox, in which App Review and TestFlight make their purchases. */
+/** Queries Apple's production environment, then its sandbox, which holds App Review and TestFlight purchases. */
 export function createAppStoreClient(settings: AppStoreSettings): StoreClient {
   const {APP_STORE_BASE_URL: baseUrl, APP_STORE_SANDBOX_BASE_URL: sandboxBaseUrl} = settings;
   const production = createStoreHttpClient(baseUrl ?? PRODUCTION_URL);
@@ -60,7 +60,7 @@ export function createAppStoreClient(settings: AppStoreSettings): StoreClient {
   return {
     async fetchSubscription(transactionId) {
       const subscription = await fetchStatus(production, transactionId).catch(async (error: unknown) => {
-        // Production answers 401 until the app's first release, and thus during its first review.
+        // Production returns 401 until the app's first release, and thus during its first review.
         const isUnauthorized = isAxiosError(error) && error.status === 401;
         const sandboxSubscription = isUnauthorized ? await fetchStatus(sandbox, transactionId) : undefined;
         if (sandboxSubscription === undefined) {

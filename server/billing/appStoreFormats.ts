@@ -9,7 +9,7 @@ const ACTIVE_STATUS = 1;
 const GRACE_PERIOD_STATUS = 4;
 
 // Signatures are not verified: a status response arrives from Apple over TLS, and a notification only names the
-// transaction to ask Apple about.
+// transaction to query.
 const jwsSchema = createEncodedSchema('a JWS', decodeJwt);
 const epochMsSchema = z.number().pipe(z.coerce.date());
 

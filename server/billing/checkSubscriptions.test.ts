@@ -84,7 +84,7 @@ test.for([
   {remainingDays: 1, entitlement: 'subscriber'},
   {remainingDays: 0, entitlement: 'none'},
 ])(
-  'gives $entitlement when the store no longer knows a purchase with $remainingDays paid days left',
+  'gives $entitlement when the store no longer has a purchase with $remainingDays paid days left',
   async ({remainingDays, entitlement}, {server, stores, visitor}) => {
     await subscribeAccount(stores, visitor);
     vi.spyOn(server.context.storeClients.appStore, 'fetchSubscription').mockResolvedValue(undefined);

@@ -30,7 +30,7 @@ async function checkSubscription(context: ServerContext, row: SubscriptionRow): 
   }
 }
 
-/** Asks `store` about its subscriptions whose check is due. Rejects, after trying all of them, when a check failed. */
+/** Queries `store` for the subscriptions whose check is due. Rejects, after trying all of them, when a check failed. */
 export async function checkDueSubscriptions(context: ServerContext, store: Store): Promise<void> {
   const rows = await context.database
     .selectFrom('subscriptions')

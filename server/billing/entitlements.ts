@@ -7,8 +7,8 @@ import {requestUserEvaluation} from '../monitoring/evaluationQueue';
 import type {SubscriptionRow} from './tables';
 
 /**
- * The time for which an entitlement outlasts its subscription's period while the store has not answered. The store's
- * answer, normally within a minute of the period's end, renews or ends it; a renewal thus leaves no gap in monitoring.
+ * The time for which an entitlement outlasts its subscription's period while the store has not responded. The store's
+ * response, normally within a minute of the period's end, renews or ends it, so a renewal never pauses monitoring.
  */
 const VERIFICATION_MARGIN_MS = 3 * DAY_MS;
 

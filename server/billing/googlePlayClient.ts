@@ -9,7 +9,7 @@ import type {StoreClient} from './storeClient';
 import {createStoreHttpClient} from './storeHttpClient';
 
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
-/** The answers to a malformed token, an unknown one, and one that expired more than 60 days ago. */
+/** The statuses for a malformed token, an unknown one, and one that expired more than 60 days ago. */
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 
 export const googlePlayEnvironmentSchema = z.object({

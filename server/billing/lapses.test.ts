@@ -87,11 +87,7 @@ test('mails no notice to a visitor who restores an expired purchase', async ({se
   expect(server.mailer.sentMails).toEqual([]);
 });
 
-test('mails the notice when the entitlement expires without an answer from the store', async ({
-  server,
-  stores,
-  visitor,
-}) => {
+test('mails the notice when the entitlement expires without a store response', async ({server, stores, visitor}) => {
   await subscribeAccount(stores, visitor);
   stores.nextResponses.push({status: 403});
 

@@ -9,7 +9,7 @@ const BATCH_SIZE = 200;
 /** The retry delay starts at one minute and doubles, so that these attempts span almost 3 days. */
 const MAX_ATTEMPT_COUNT = 13;
 
-/** Ends the entitlements that expired without an answer from the store. */
+/** Ends the entitlements that expired without a store response. */
 async function endExpiredEntitlements({database, getNow}: ServerContext): Promise<void> {
   const users = await database
     .selectFrom('users')

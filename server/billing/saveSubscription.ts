@@ -7,7 +7,7 @@ import {updateEntitlement} from './entitlements';
 import type {StoreSubscription} from './storeClient';
 import {computeSubscriptionState} from './subscriptionRules';
 
-/** A store's answer to a request that started at `checkedAt`. */
+/** A store's response to a request that started at `checkedAt`. */
 interface CheckedSubscription extends StoreSubscription {
   store: Store;
   checkedAt: Date;
@@ -62,7 +62,7 @@ export function saveSubscription(
         conflict
           .columns(['store', 'purchaseToken'])
           .doUpdateSet({userId, ...state})
-          // A concurrent request can have stored a later answer, or given the purchase to its own submitter.
+          // A concurrent request can have stored a later response, or given the purchase to its own submitter.
           .where('subscriptions.checkedAt', '<=', checkedAt)
           .where(isAnyOf('subscriptions.userId', candidateIds)),
       )

@@ -1,7 +1,7 @@
 import {PRODUCT_ID_BY_PLAN, type Store} from '@hail/common/schemas/billing';
 import {uuidSchema} from '@hail/common/schemas/primitives';
 
-/** The user id in a store's answer. The client chose it, so any other text counts as absent. */
+/** The user id in a store's response. The client chose it, so any other text counts as absent. */
 export const attachedUserIdSchema = uuidSchema.optional().catch(undefined);
 
 export function isPlanProduct({productId}: {productId: string}): boolean {
@@ -28,8 +28,8 @@ export interface StoreSubscription {
 
 export interface StoreClient {
   /**
-   * Resolves to undefined when the store knows no subscription to one of our products under `purchaseToken`.
-   * Rejects when the store gives no usable answer.
+   * Resolves to undefined when the store has no subscription to one of our products under `purchaseToken`.
+   * Rejects when the store gives no usable response.
    */
   fetchSubscription(purchaseToken: string): Promise<StoreSubscription | undefined>;
 }

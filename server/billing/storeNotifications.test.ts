@@ -99,15 +99,15 @@ test('ignores the active state in a forged notification', async ({server, stores
   expect(await visitor.fetchJson('GET', '/me')).toMatchObject({entitlement: 'none'});
 });
 
-test('discards a store answer that is older than the stored one', async ({server, stores, visitor}) => {
+test('discards a store response that is older than the stored one', async ({server, stores, visitor}) => {
   const purchase = await subscribeAccount(stores, visitor);
   const checkedAt = server.clock.now;
-  const delayedAnswer = await server.context.storeClients.appStore.fetchSubscription(purchase.transactionId);
+  const delayedResponse = await server.context.storeClients.appStore.fetchSubscription(purchase.transactionId);
   server.clock.advance(SECOND_MS);
   purchase.status = APP_STORE_STATUS.revoked;
   await postAppStoreNotification(server, 'REFUND', purchase);
 
-  await saveSubscription(server.context, {...delayedAnswer, store: 'appStore', checkedAt});
+  await saveSubscription(server.context, {...delayedResponse, store: 'appStore', checkedAt});
 
   expect(await visitor.fetchJson('GET', '/me')).toMatchObject({entitlement: 'none'});
 });
@@ -156,7 +156,7 @@ test.for([
   expect(response.statusCode).toBe(400);
 });
 
-test('stops asking the store for an address that posted 60 unknown purchases', async ({server, stores}) => {
+test('stops querying the store for an address that posted 60 unknown purchases', async ({server, stores}) => {
   for (let index = 0; index < 60; index++) {
     await postSubscriptionEvent(server, {purchaseToken: `forged-${index}`});
   }

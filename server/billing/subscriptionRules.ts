@@ -4,7 +4,7 @@ import {DAY_MS, MINUTE_MS} from '@hail/common/durations';
 import type {StoreSubscription} from './storeClient';
 import type {SubscriptionRow} from './tables';
 
-/** The delay before the store is asked again after a failure, or about a renewal or acknowledgement in progress. */
+/** The delay before the next check after a failure, or while a renewal or acknowledgement is in progress. */
 export const CHECK_RETRY_DELAY_MS = 5 * MINUTE_MS;
 /** The longest time for which a lost store notification, such as that of a refund, goes unnoticed. */
 const CHECK_INTERVAL_MS = DAY_MS;
@@ -21,7 +21,7 @@ function computeCheckDueAt(isActive: boolean, periodEndsAt: Date, checkedAt: Dat
   return min([periodEndsAt, regularCheckAt]);
 }
 
-/** Returns the columns to store for the answer of a store request that started at `checkedAt`. */
+/** Returns the columns to store for the response to a store request that started at `checkedAt`. */
 export function computeSubscriptionState(subscription: StoreSubscription, checkedAt: Date): SubscriptionState {
   const {isSandbox, willRenew, periodEndsAt = checkedAt} = subscription;
   const hasPeriodEnded = periodEndsAt <= checkedAt;

@@ -10,8 +10,8 @@ interface SyncResult {
 }
 
 /**
- * Asks the store for the state of a purchase and applies it. This is the only source of a subscription's state:
- * a submitted purchase or a store notification supplies nothing but the token. Throws `unavailable` without an answer.
+ * Queries the store for the state of a purchase and applies it. This is the only source of a subscription's state:
+ * a submitted purchase or a store notification supplies nothing but the token. Throws `unavailable` on a failure.
  */
 export async function syncSubscription(
   context: ServerContext,
@@ -26,7 +26,7 @@ export async function syncSubscription(
   const checkedAt = getNow();
   const subscription = await client.fetchSubscription(purchaseToken).catch((error: unknown) => {
     logger.error({err: error, store}, 'Store request failed');
-    throw new ApiError('unavailable', `The ${store} API gave no usable answer`);
+    throw new ApiError('unavailable', `The ${store} API gave no usable response`);
   });
   if (subscription === undefined) {
     return {isKnownToStore: false};

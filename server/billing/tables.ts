@@ -7,7 +7,7 @@ interface SubscriptionTable {
   purchaseToken: string;
   userId: string;
   isActive: boolean;
-  /** True once a later purchase has taken over from this one, which then grants nothing. */
+  /** True once a later purchase has replaced this one, which then grants nothing. */
   isReplaced: Generated<boolean>;
   isSandbox: boolean;
   willRenew: boolean;

@@ -83,13 +83,13 @@ describe('importOwnerCodes', () => {
     expect(await importCsv(server, CLEAN_CSV + buildRows(1) + buildRows(1))).toEqual({rowCount: 3, newCodeCount: 1});
   });
 
-  test('stores nothing when a row after the first batch is bad', async ({server}) => {
+  test('stores nothing when a row after the first batch is invalid', async ({server}) => {
     await expect(importCsv(server, `${CLEAN_CSV}${buildRows(5000)}HP1,R1`)).rejects.toThrow('line 5003');
 
     expect(await isKnownOwnerCode(server.context.database, CODE)).toBe(false);
   });
 
-  test('lists 20 bad rows and counts the others', async ({server}) => {
+  test('lists 20 invalid rows and counts the others', async ({server}) => {
     await expect(importCsv(server, CLEAN_CSV + 'HP1,R1\n'.repeat(25))).rejects.toThrow(/line 22: .*\n {2}and 5 more$/);
   });
 

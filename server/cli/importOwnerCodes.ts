@@ -20,7 +20,7 @@ function describeProblems(path: string, problems: string[]): string {
   ].join('\n  ');
 }
 
-/** Imports all codes of the file, or none: a bad row throws a StartupError that names its line. */
+/** Imports all codes of the file, or none: an invalid row throws a StartupError that names its line. */
 export function importOwnerCodes(database: Database, path: string): Promise<ImportSummary> {
   return database.transaction().execute(async transaction => {
     const summary = {rowCount: 0, newCodeCount: 0};

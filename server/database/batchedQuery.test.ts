@@ -9,7 +9,7 @@ function createQuery() {
   return {loadRows, loadKey: createBatchedQuery(loadRows, row => row.key)};
 }
 
-test('answers concurrent calls with their own rows from one query', async () => {
+test('resolves concurrent calls with their own rows from one query', async () => {
   const {loadRows, loadKey} = createQuery();
 
   const results = await Promise.all([loadKey(DATABASE, 'a'), loadKey(DATABASE, 'b')]);

@@ -86,7 +86,7 @@ test('uses the observation when the gridpoint fails', async ({server}) => {
   expect(await fetchConditions(account)).toMatchObject({tempC: 28.5});
 });
 
-test('returns the current hour of the stored grid while NWS does not answer', async ({server}) => {
+test('returns the current hour of the stored grid while NWS does not respond', async ({server}) => {
   const account = await createAccountInNorman(server);
   const [{id}] = await account.listLocations();
   const {time, tempC, windMs, windDeg} = (await account.fetchJson('GET', `/locations/${id}/forecast`)).hourly[5];

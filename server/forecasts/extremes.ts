@@ -1,4 +1,4 @@
-// Null and undefined stand for unknown values. The result is null when no value is known.
+// Null and undefined represent unknown values. The result is null when no value is known.
 type OptionalNumber = number | null | undefined;
 
 export function findMaximum(values: OptionalNumber[]): number | null {

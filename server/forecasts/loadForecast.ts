@@ -37,7 +37,7 @@ export async function loadForecast(context: ServerContext, location: SavedLocati
   const {timeZone} = location;
   const gridpoint = hasGridpoint(location) ? await loadRefreshedGridpoint(context, location) : undefined;
   if (gridpoint === undefined) {
-    // Zones without a gridpoint mean that NWS has answered and has no forecast there, which is no failure.
+    // Zones without a gridpoint mean that the /points lookup succeeded and that NWS has no forecast grid there.
     const isOutsideGrid = !hasGridpoint(location) && location.zoneKeys.length > 0;
     return {hourly: [], daily: [], conditions: null, timeZone, fetchedAt: null, isStale: !isOutsideGrid};
   }

@@ -26,7 +26,7 @@ test('rounds the requested position to four decimals', async ({server}) => {
   expect(server.noaa.requestedUrls).toContain('/points/35.1235,-97.5');
 });
 
-test('discards the answer for a position that the pin has left', async ({server}) => {
+test('discards the response for the previous position of a moved location', async ({server}) => {
   const account = await server.createAccount();
   const {id} = await account.addLocation(DENVER);
 

@@ -11,7 +11,7 @@ export interface GriddedPosition extends Position {
 }
 
 /**
- * Stores the NWS /points answer for a saved position: zoneKeys, timeZone and gridpointId. Requests no evaluation.
+ * Stores the NWS /points response for a saved position: zoneKeys, timeZone and gridpointId. Requests no evaluation.
  * When it throws, the lookup stays due.
  */
 export async function lookUpPoint(
@@ -22,7 +22,7 @@ export async function lookUpPoint(
   await database
     .updateTable('locations')
     .set({...point, pointLookupDueAt: null})
-    // The pin can move during the request.
+    // `lat` and `lon` can change during the request.
     .where(builder => builder.and({id, lat, lon}))
     .execute();
 }

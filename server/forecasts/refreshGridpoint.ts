@@ -24,7 +24,7 @@ async function refreshForecast(context: ServerContext, id: string): Promise<void
   await updateGridpoint(context.database, id, update);
 }
 
-/** Returns the stations near `position`, from NWS when the stored list is due and NWS answers. */
+/** Returns the stations near `position`, from NWS when the stored list is due and the request succeeds. */
 async function refreshStationIds(
   {database, noaa, logger, getNow}: ServerContext,
   gridpoint: GridpointRow,

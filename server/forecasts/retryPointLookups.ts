@@ -36,7 +36,7 @@ async function retryLookup(context: ServerContext, location: DueLocation): Promi
   }
 }
 
-/** Looks up the positions that were saved while NWS was down, and those whose gridpoint has answered 404. */
+/** Looks up the positions that were saved while NWS was down, and those whose gridpoint returned 404. */
 export async function retryPointLookups(context: ServerContext): Promise<void> {
   const locations = await context.database
     .selectFrom('locations')

@@ -135,7 +135,7 @@ test('refreshes a forecast while the request for another gridpoint hangs', async
   expect(await fetchDenverForecast()).toMatchObject({fetchedAt: server.clock.now.toISOString()});
 });
 
-test('moves to the new gridpoint after the stored one answers 404', async ({server}) => {
+test('moves to the new gridpoint after the stored one returns 404', async ({server}) => {
   server.noaa.overrides.set(NORMAN_GRIDPOINT_PATH, {status: 404});
   const fetchForecast = await setUpLocation(server);
   server.noaa.overrides.set('/points', {status: 200, body: JSON.stringify(buildPointResponse(MOORE))});
@@ -146,7 +146,7 @@ test('moves to the new gridpoint after the stored one answers 404', async ({serv
 });
 
 test.for(['/points', '/gridpoints'])(
-  'returns no rows and isStale true when %s has never answered',
+  'returns no rows and isStale true when %s has never succeeded',
   async (path, {server}) => {
     server.noaa.overrides.set(path, {status: 403});
     const fetchForecast = await setUpLocation(server);

@@ -109,7 +109,7 @@ test('lists both towns when a direction can belong to the street or to the town'
   expect(searchLabels('412 Main Ave W Fargo ND')).toEqual(['West Fargo, ND', 'Fargo, ND']);
 });
 
-test('distinguishes namesakes in one state by county', () => {
+test('distinguishes towns with the same name and state by county', () => {
   expect(searchLabels('Chatham IL')).toEqual(['Chatham, IL (Cook County)', 'Chatham, IL (Sangamon County)']);
 });
 

@@ -17,7 +17,7 @@ const serviceAccountSchema = z.object({
 });
 export type ServiceAccount = z.infer<typeof serviceAccountSchema>;
 
-/** The schema of GOOGLE_SERVICE_ACCOUNT_FILE. */
+/** The schema of GOOGLE_SERVICE_ACCOUNT_FILE and GOOGLE_PLAY_SERVICE_ACCOUNT_FILE. */
 export const serviceAccountFileSchema = createKeyFileSchema('a Google service account key in JSON', text =>
   serviceAccountSchema.parse(JSON.parse(text)),
 );

@@ -40,7 +40,7 @@ test('returns 413 for a body over MAX_REQUEST_BODY_BYTES', async ({server}) => {
 test.for([
   ['/unknown', 'not_found'],
   ['/alerts/%E0%A4%A', 'invalid_input'],
-])('answers GET %s with code %s', async ([url, code], {server}) => {
+])('GET %s returns code %s', async ([url, code], {server}) => {
   expect((await server.api.inject(url)).json()).toEqual({code, message: expect.any(String)});
 });
 

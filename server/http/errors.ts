@@ -3,7 +3,7 @@ import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {MAX_REQUEST_BODY_BYTES} from '@hail/common/limits';
 import {ERROR_STATUS_BY_CODE, type ErrorCode} from '@hail/common/schemas/errors';
 
-/** Thrown by a route to answer with `{code, message}` and the status of `code`. */
+/** Thrown by a route to respond with `{code, message}` and the status of `code`. */
 export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,

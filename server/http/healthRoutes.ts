@@ -9,7 +9,7 @@ import type {Api} from './types';
 const healthSchema = z.object({status: z.enum(['ok', 'stale']), sources: z.array(sourceHealthSchema)});
 
 export function registerHealthRoutes(api: Api, context: ServerContext): void {
-  // A stale source still answers 200: taking the process out of service would not bring NOAA back.
+  // A stale source still returns 200: taking the process out of service would not end a NOAA outage.
   api.get(
     '/health',
     {config: {access: 'public'}, schema: {response: {200: healthSchema}}},

@@ -25,7 +25,7 @@ function listLoggedPersonalValues(server, {account, urlByPath}) {
   ].filter(value => log.includes(value));
 }
 
-async function exerciseServer(server, resources) {
+async function runRoutesAndJobs(server, resources) {
   await callEveryRoute(server, resources, resources.account);
   await server.runCycle();
   await server.context.backgroundTasks.waitUntilIdle();
@@ -34,7 +34,7 @@ async function exerciseServer(server, resources) {
 test('logs no personal value for any route', async ({server}) => {
   const resources = await createRouteResources(server);
 
-  await exerciseServer(server, resources);
+  await runRoutesAndJobs(server, resources);
 
   expect(server.logLines.join('')).toContain('"route":"/auth/open"');
   expect(listLoggedPersonalValues(server, resources)).toEqual([]);
@@ -47,7 +47,7 @@ test('logs no personal value when NOAA, mail, push and the stores fail', async (
   server.mailer.isFailing = true;
   stores.nextResponses.push({status: 403, body: PERSONAL_INPUT}, {status: 200, body: PERSONAL_INPUT});
 
-  await exerciseServer(server, resources);
+  await runRoutesAndJobs(server, resources);
 
   expect(server.logLines.join('')).toContain('Store request failed');
   expect(listLoggedPersonalValues(server, resources)).toEqual([]);

@@ -11,7 +11,7 @@ export interface ScheduledJob {
   run: (context: ServerContext) => Promise<void>;
 }
 
-/** A job with a longer interval is checked this often, so that a tick lost to a database outage is made up. */
+/** A job with a longer interval is checked this often, so that a run missed in a database outage starts after it. */
 const MAX_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Records the current interval in the job's last-run row. Returns false when it is already recorded. */
@@ -51,7 +51,7 @@ export async function runJobIfDue(context: ServerContext, job: ScheduledJob): Pr
   });
 }
 
-/** Offers to run `job` now and at the start of each interval, until the process shuts down. */
+/** Calls `runJobIfDue` now and at the start of each interval, until the process shuts down. */
 export async function runSchedule(context: ServerContext, job: ScheduledJob): Promise<void> {
   const {backgroundTasks, logger, metrics} = context;
   const checkIntervalMs = Math.min(job.intervalMs, MAX_CHECK_INTERVAL_MS);

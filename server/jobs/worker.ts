@@ -13,7 +13,7 @@ export interface QueueWorker {
 const IDLE_CHECK_INTERVAL_MS = 40;
 
 /**
- * Returns two seconds after the database has answered. In that time, batches that were sent during an outage record
+ * Returns two seconds after the database responds. In that time, batches that were sent during an outage record
  * their results, so that their expired leases are not claimed and sent again.
  */
 export async function waitForDatabaseRecovery({database, backgroundTasks}: ServerContext): Promise<void> {

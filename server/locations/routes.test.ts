@@ -33,7 +33,7 @@ test('acceptance check 3: returns 422 and saves nothing outside coverage', async
   expect(await account.listLocations()).toEqual([]);
 });
 
-test('returns 422 when a pin is moved outside coverage', async ({server}) => {
+test('returns 422 when a location is moved outside coverage', async ({server}) => {
   const account = await server.createAccount();
   const {id} = await account.addLocation();
 
@@ -92,7 +92,7 @@ test('puts the listed locations first and ignores unknown ids', async ({server})
   expect(await listNames(account)).toEqual(['Barn', 'Work', 'Home']);
 });
 
-test('sends an active alert when a pin is moved into it', async ({server}) => {
+test('sends an active alert when a location is moved into it', async ({server}) => {
   const account = await server.createAccount();
   await account.registerDevice();
   const {id} = await account.addLocation(DENVER);
@@ -105,7 +105,7 @@ test('sends an active alert when a pin is moved into it', async ({server}) => {
 });
 
 test.for([{status: 403}, 'hang'])(
-  'saves a location and matches polygons while /points answers %j',
+  'saves a location and matches polygons while /points returns %j',
   async (override, {server}) => {
     server.noaa.overrides.set('/points', override);
     await publishAlerts(server, buildNormanAlert(server));
@@ -150,13 +150,13 @@ test('uses only alerts as the risk source in Alaska', async ({server}) => {
 test.for([
   [NORMAN, 204],
   [TORONTO, 422],
-])('POST /coverage-check answers %j with %s', async ([position, expected], {server}) => {
+])('POST /coverage-check with %j returns %s', async ([position, expected], {server}) => {
   const account = await server.createAccount();
 
   expect((await account.sendRequest('POST', '/coverage-check', position)).statusCode).toBe(expected);
 });
 
-test('reports the outlook as stale when the gridpoint that times it is unavailable', async ({server}) => {
+test('reports the outlook as stale when the gridpoint of its cell is unavailable', async ({server}) => {
   server.noaa.overrides.set('/gridpoints', {status: 403});
   const account = await createMonitoredAccount(server);
   server.noaa.spc.issueOutlooks(buildOutlookAreas(NORMAN, 45));

@@ -11,7 +11,7 @@ const LOOKUP_WAIT_MS = 2 * SECOND_MS;
 
 /**
  * Fetches the zones and outlook timing of a position that was just saved, has its user evaluated, then fetches its
- * forecast. When NWS is slow or down, polygons and storms are evaluated first and the rest follows when NWS answers.
+ * forecast. When NWS is slow or down, polygons and storms are evaluated first and the rest follows its response.
  */
 export async function startMonitoring(
   context: ServerContext,

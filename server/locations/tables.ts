@@ -8,12 +8,12 @@ interface LocationTable {
   lon: number;
   sortOrder: number;
   createdAt: Date;
-  /** The keys (noaa/zoneKeys.ts) of the zones that contain the position; empty until NWS /points has answered. */
+  /** The keys (noaa/zoneKeys.ts) of the zones that contain the position; empty until the /points lookup succeeds. */
   zoneKeys: Generated<string[]>;
   timeZone: string | null;
   /** The NWS forecast grid cell, such as `TOP/32,81`. */
   gridpointId: string | null;
-  /** When NWS /points is next asked about the position; null when its answer is stored. */
+  /** When the next NWS /points lookup is due; null when its response is stored. */
   pointLookupDueAt: Date | null;
 }
 export type LocationRow = Selectable<LocationTable>;

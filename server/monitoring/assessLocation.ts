@@ -13,7 +13,7 @@ export interface LocationAssessment {
   hail: HailAssessment | null;
 }
 
-/** The one answer to "what threatens this position now?". Home, the alert list and pushes all come from it. */
+/** Computes the active alerts and hail risk of a location. Home, the alert list and pushes all use this result. */
 export function assessLocation(
   weather: WeatherSnapshot,
   position: ZonedPosition,

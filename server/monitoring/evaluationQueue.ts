@@ -31,7 +31,7 @@ export async function requestAreaEvaluation(
   priority: Priority,
 ): Promise<void> {
   const area = {type: 'area', polygons: rings.map(formatPolygon), zoneKeys} as const;
-  // Listing the users of a large area takes up to a second. Its first pushes leave in that time.
+  // Listing the users of a large area takes up to a second. Its first pushes are sent in that time.
   await requestEvaluation(database, {...area, maxLocationCount: FIRST_BATCH_LOCATION_COUNT}, priority);
   await requestEvaluation(database, {...area, maxLocationCount: null}, priority);
 }

@@ -91,7 +91,7 @@ test('does not start the 3 hours with a failed send', async ({server}) => {
 });
 
 test.for([
-  ['restarts the 3 hours when the pin moves', {...NORMAN, lat: NORMAN.lat + 0.01}, 2],
+  ['restarts the 3 hours when the location moves', {...NORMAN, lat: NORMAN.lat + 0.01}, 2],
   ['keeps the 3 hours when the same position is saved', NORMAN, 1],
 ])('%s', async ([, position, expectedCount], {server}) => {
   const account = await createMonitoredAccount(server, EARLY_HAIL_ONLY);

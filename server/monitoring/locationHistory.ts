@@ -3,7 +3,7 @@ import {isAnyOf} from '../database/expressions';
 
 // Call these in a transaction that holds `lockUsers`.
 
-/** Restarts the hail risk and the 3-hour rule of a location whose pin moved. Its NWS alerts are not sent again. */
+/** Restarts the hail risk and the 3-hour rule of a location that moved. Its NWS alerts are not sent again. */
 export async function resetHailHistory(transaction: Database, locationId: string): Promise<void> {
   await transaction.deleteFrom('hailStates').where('locationId', '=', locationId).execute();
   await transaction

@@ -25,7 +25,7 @@ export interface GridpointForecast {
   mentionsHail: HourlySeries<boolean>;
 }
 
-/** Offices update their grids several times a day, but the API can answer 200 with a body that is days old. */
+/** Offices update their grids several times a day, but the API can return 200 with a body that is days old. */
 const MAX_UPDATE_AGE_MS = DAY_MS;
 // A series covers one day before the update time and eight days after it.
 const PAST_HOUR_COUNT = 24;

@@ -46,7 +46,7 @@ const outlookGeometrySchema = areaGeometrySchema.refine(geometry => {
   return west >= -180 && east <= -50 && south >= 5 && north <= 85;
 }, 'Expected an area in North America');
 
-/** The probability is in LABEL, not in DN: an intensity area (CIG1, SIGN) has a DN that is no probability. */
+/** The probability is in LABEL, not in DN: an intensity area (CIG1, SIGN) has a DN that is not a probability. */
 function parseAreas({geometry, properties: {LABEL}}: z.infer<typeof featureSchema>): OutlookArea[] {
   if (/^(CIG\d|SIGN|.+ Too Low)$/.test(LABEL) || emptyGeometrySchema.safeParse(geometry).success) {
     return [];

@@ -90,12 +90,12 @@ test('throws for a truncated body', () => {
   expect(() => parseProbSevereFile('{"validTime":"2027')).toThrow();
 });
 
-test('throws for a validTime that is no date', () => {
+test('throws for an unparsable validTime', () => {
   expect(() => parseProbSevereFile({...buildFile(), validTime: '20271345_250000 UTC'})).toThrow();
 });
 
 test('rejects a mutated file or returns storms whose paths have finite bounds', () => {
-  function parseOrSkip(body) {
+  function parseInputOrSkipCase(body) {
     try {
       return parseProbSevereFile(body);
     } catch {
@@ -104,7 +104,7 @@ test('rejects a mutated file or returns storms whose paths have finite bounds', 
   }
   fc.assert(
     fc.property(generateMutatedJson(buildFile(buildFeature(), buildFeature({ID: '8'}))), body => {
-      const file = parseOrSkip(body);
+      const file = parseInputOrSkipCase(body);
 
       const {riskAreas} = createStormIndex({validAt: file.validAt, storms: trackStorms([], file)});
 

@@ -21,7 +21,7 @@ test.each([
 });
 
 test('rejects a mutated document or returns valid dates', () => {
-  function parseOrSkip(xml) {
+  function parseInputOrSkipCase(xml) {
     try {
       return parseScanTimes(xml);
     } catch {
@@ -30,7 +30,9 @@ test('rejects a mutated document or returns valid dates', () => {
   }
   fc.assert(
     fc.property(fc.nat(CAPABILITIES.length), fc.nat(10), fc.string(), (start, deleteCount, insertion) => {
-      const scanTimes = parseOrSkip(CAPABILITIES.slice(0, start) + insertion + CAPABILITIES.slice(start + deleteCount));
+      const scanTimes = parseInputOrSkipCase(
+        CAPABILITIES.slice(0, start) + insertion + CAPABILITIES.slice(start + deleteCount),
+      );
 
       expect(Math.max(...scanTimes)).toBeGreaterThan(0);
     }),

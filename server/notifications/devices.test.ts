@@ -96,7 +96,7 @@ test.for([{timeZone: 'Central'}, {pushToken: '../other/path'}, {platform: 'web'}
   async (overrides, {server}) => {
     const account = await server.createAccount();
 
-    await expect(account.registerDevice(overrides)).rejects.toThrow('answered 400');
+    await expect(account.registerDevice(overrides)).rejects.toThrow('returned 400');
   },
 );
 

@@ -12,7 +12,7 @@ import {sendNextPushBatch} from './pushWorker';
 
 const FAILURE = {status: 'failed', reason: 'ServiceUnavailable'};
 
-async function advanceAndSend(server, durationMs) {
+async function advanceClockAndSendPushes(server, durationMs) {
   server.clock.advance(durationMs);
   await server.drainQueues();
 }
@@ -24,7 +24,7 @@ async function failFirstAttempt(server, result = FAILURE) {
   await publishAlerts(server, buildNormanAlert(server));
 }
 
-async function queueWithoutSending(server, ...features) {
+async function enqueueAlertPushes(server, ...features) {
   server.noaa.alerts.features = features;
   await pollAlerts(server.context);
   while (await processNextEvaluation(server.context));
@@ -37,7 +37,7 @@ test.for([
   await createMonitoredAccount(server);
   await failFirstAttempt(server);
 
-  await advanceAndSend(server, delayMs);
+  await advanceClockAndSendPushes(server, delayMs);
 
   expect(server.pushSender.sentPushes).toHaveLength(expectedCount);
 });
@@ -47,8 +47,8 @@ test('marks the delivery as failed when the one retry fails', async ({server}) =
   await failFirstAttempt(server);
   server.pushSender.nextResults.push(FAILURE);
 
-  await advanceAndSend(server, MINUTE_MS);
-  await advanceAndSend(server, MINUTE_MS);
+  await advanceClockAndSendPushes(server, MINUTE_MS);
+  await advanceClockAndSendPushes(server, MINUTE_MS);
 
   expect(server.pushSender.attempts).toHaveLength(2);
   expect(await server.context.database.selectFrom('deliveries').select('status').execute()).toEqual([
@@ -60,7 +60,7 @@ test('waits for a Retry-After of more than a minute', async ({server}) => {
   await createMonitoredAccount(server);
   await failFirstAttempt(server, {...FAILURE, retryAfterMs: 2 * MINUTE_MS});
 
-  await advanceAndSend(server, MINUTE_MS);
+  await advanceClockAndSendPushes(server, MINUTE_MS);
 
   expect(server.pushSender.attempts).toHaveLength(1);
 });
@@ -69,7 +69,7 @@ test('does not retry a rejected push', async ({server}) => {
   await createMonitoredAccount(server);
   await failFirstAttempt(server, {status: 'rejected', reason: 'BadDeviceToken'});
 
-  await advanceAndSend(server, MINUTE_MS);
+  await advanceClockAndSendPushes(server, MINUTE_MS);
 
   expect(server.pushSender.attempts).toHaveLength(1);
 });
@@ -79,7 +79,7 @@ test('retries only the device whose send failed', async ({server}) => {
   await account.registerDevice();
   await failFirstAttempt(server);
 
-  await advanceAndSend(server, MINUTE_MS);
+  await advanceClockAndSendPushes(server, MINUTE_MS);
 
   const [failedToken, otherToken] = server.pushSender.attempts.map(push => push.token);
   expect(server.pushSender.sentPushes.map(push => push.token)).toEqual([otherToken, failedToken]);
@@ -87,12 +87,12 @@ test('retries only the device whose send failed', async ({server}) => {
 
 test('sends a push that a crashed process claimed when its lease ends', async ({server}) => {
   await createMonitoredAccount(server);
-  await queueWithoutSending(server, buildNormanAlert(server));
+  await enqueueAlertPushes(server, buildNormanAlert(server));
   await claimPushes(server.context.database, 'ios', server.clock.now);
 
-  await advanceAndSend(server, LEASE_MS - 1);
+  await advanceClockAndSendPushes(server, LEASE_MS - 1);
   expect(listPushTitles(server)).toEqual([]);
-  await advanceAndSend(server, 1);
+  await advanceClockAndSendPushes(server, 1);
   expect(listPushTitles(server)).toEqual(['Tornado Warning']);
 });
 
@@ -101,9 +101,9 @@ test('sends queued pushes in order of priority, not of age', async ({server}) =>
   const watch = buildNormanAlert(server, {event: 'Tornado Watch'});
   const winterWarning = buildNormanAlert(server, {event: 'Winter Storm Warning', urgency: 'Expected'});
   const stormWarning = buildNormanAlert(server, {event: 'Severe Thunderstorm Warning'});
-  await queueWithoutSending(server, watch);
-  await queueWithoutSending(server, watch, winterWarning);
-  await queueWithoutSending(server, watch, winterWarning, stormWarning);
+  await enqueueAlertPushes(server, watch);
+  await enqueueAlertPushes(server, watch, winterWarning);
+  await enqueueAlertPushes(server, watch, winterWarning, stormWarning);
 
   await publishAlerts(server, watch, winterWarning, stormWarning, buildNormanAlert(server));
 
@@ -117,9 +117,9 @@ test('sends queued pushes in order of priority, not of age', async ({server}) =>
 
 test('does not send a queued push after its alert expired', async ({server}) => {
   await createMonitoredAccount(server);
-  await queueWithoutSending(server, buildNormanAlert(server));
+  await enqueueAlertPushes(server, buildNormanAlert(server));
 
-  await advanceAndSend(server, HOUR_MS);
+  await advanceClockAndSendPushes(server, HOUR_MS);
 
   expect(listPushTitles(server)).toEqual([]);
 });
@@ -129,20 +129,20 @@ test('does not send a queued push after the entitlement lapsed', async ({server}
     entitlement: 'subscriber',
     entitlementExpiresAt: addSeconds(server.clock.now, 30),
   });
-  await queueWithoutSending(server, buildNormanAlert(server));
+  await enqueueAlertPushes(server, buildNormanAlert(server));
 
-  await advanceAndSend(server, MINUTE_MS);
+  await advanceClockAndSendPushes(server, MINUTE_MS);
 
   expect(listPushTitles(server)).toEqual([]);
 });
 
 test.for([
   ['the location was deleted', id => ['DELETE', `/locations/${id}`]],
-  ['the pin left the alert', id => ['PATCH', `/locations/${id}`, DENVER]],
+  ['the location moved out of the alert', id => ['PATCH', `/locations/${id}`, DENVER]],
   ['the type was disabled', () => ['PATCH', '/alert-preferences', {enabledTypeCodes: []}]],
 ])('does not send a queued push after %s', async ([, buildRequest], {server}) => {
   const account = await createMonitoredAccount(server);
-  await queueWithoutSending(server, buildNormanAlert(server));
+  await enqueueAlertPushes(server, buildNormanAlert(server));
   const [home] = await account.listLocations();
 
   await account.fetchJson(...buildRequest(home.id));
@@ -154,7 +154,7 @@ test.for([
 test('sends a discarded push when its alert returns to the feed', async ({server}) => {
   await createMonitoredAccount(server);
   const warning = buildNormanAlert(server);
-  await queueWithoutSending(server, warning);
+  await enqueueAlertPushes(server, warning);
   await publishAlerts(server);
 
   await publishAlerts(server, warning);
@@ -165,7 +165,7 @@ test('sends a discarded push when its alert returns to the feed', async ({server
 test('puts no push of another platform in a batch', async ({server}) => {
   const account = await createMonitoredAccount(server);
   const androidToken = await account.registerDevice({platform: 'android'});
-  await queueWithoutSending(server, buildNormanAlert(server));
+  await enqueueAlertPushes(server, buildNormanAlert(server));
 
   await sendNextPushBatch(server.context, 'android');
 
@@ -182,7 +182,7 @@ test('sends the rest of a batch once when the content of one push throws', async
   await createMonitoredAccount(server);
 
   await publishAlerts(server, buildNormanAlert(server));
-  await advanceAndSend(server, LEASE_MS);
+  await advanceClockAndSendPushes(server, LEASE_MS);
 
   expect(listPushTitles(server)).toEqual(['Tornado Warning']);
 });

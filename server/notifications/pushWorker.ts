@@ -75,7 +75,7 @@ function reportResults({logger, metrics}: ServerContext, results: PushResult[]):
 }
 
 /** A batch whose result is never recorded is sent again, so recording outlasts a database restart. */
-async function recordWithRetries(context: ServerContext, attempts: PushAttempt[]): Promise<void> {
+async function recordAttemptsWithRetries(context: ServerContext, attempts: PushAttempt[]): Promise<void> {
   await pRetry(async attemptNumber => {
     await recordAttempts(context.database, attempts, context.getNow());
     if (attemptNumber > 1) {
@@ -99,7 +99,7 @@ export async function sendNextPushBatch(context: ServerContext, platform: Platfo
     context,
     attempts.map(attempt => attempt.result),
   );
-  await recordWithRetries(context, attempts);
+  await recordAttemptsWithRetries(context, attempts);
   if (obsoletePushes.length > 0) {
     await discardPushes(database, obsoletePushes);
   }

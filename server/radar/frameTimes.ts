@@ -9,7 +9,7 @@ export const FRAME_REGION = 'conus';
 const MIN_FRAME_INTERVAL_MS = 9 * MINUTE_MS;
 /** Half the interval between frames. */
 const MAX_SCAN_OFFSET_MS = 5 * MINUTE_MS;
-/** NOAA answers a request for an older scan with a transparent image, which looks like clear weather. */
+/** NOAA responds to a request for an older scan with a transparent image, which looks like clear weather. */
 const SCAN_RETENTION_MS = 118 * MINUTE_MS;
 
 function computeDistanceMs(a: Date, b: Date): number {
@@ -44,7 +44,7 @@ export function isScanRetained(scanTime: Date, now: Date): boolean {
   return now.getTime() - scanTime.getTime() <= SCAN_RETENTION_MS;
 }
 
-/** Returns the scan of a region that stands for `frameTime`, if NOAA has one. */
+/** Returns the scan of a region that corresponds to `frameTime`, if NOAA has one. */
 export function findFrameScan(scanTimes: Date[], frameTime: Date, now: Date): Date | undefined {
   return closestTo(
     frameTime,

@@ -145,14 +145,14 @@ test.for([
     'a blank PNG with a warning that the scan is missing',
     {status: 200, body: SMALL_PNG, headers: {warning: '99 No nearest value found on conus:conus_bref_qcd: time'}},
   ],
-])('returns an uncacheable 503 when NOAA answers with %s', async ([, response], {server}) => {
+])('returns an uncacheable 503 when NOAA responds with %s', async ([, response], {server}) => {
   await pollRadar(server.context);
   server.noaa.overrides.set('/geoserver/ows', response);
 
   expect(await requestTile(server)).toMatchObject({statusCode: 503, headers: {'cache-control': 'no-store'}});
 });
 
-test('asks NOAA again after a failure', async ({server}) => {
+test('repeats the NOAA request after a failure', async ({server}) => {
   await pollRadar(server.context);
   server.noaa.overrides.set('/geoserver/ows', {status: 403});
   await requestTile(server);

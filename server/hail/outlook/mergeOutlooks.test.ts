@@ -22,7 +22,7 @@ test('leaves no gap between the issue time and the start of an update', () => {
   expect(outlooks).toMatchObject([{validAt: morningOutlook.validAt}]);
 });
 
-test('keeps the overnight outlook after the day 1 file has moved on to the next period', () => {
+test('keeps the overnight outlook after the day 1 file has advanced to the next period', () => {
   const nextOutlook = buildOutlook(2, 5, {issuedAt: addHours(FORECAST_START, 18)});
 
   expect(mergeOutlooks([nextOutlook, morningOutlook], nextOutlook.issuedAt)).toEqual([morningOutlook, nextOutlook]);

@@ -11,7 +11,7 @@ import {publishOutlookChange} from './outlookStore';
 import {hasStaleOutlookCell} from './outlookWindows';
 
 const CONCURRENCY = 8;
-/** Limits the time for which slow gridpoints hold back a new outlook. */
+/** Limits the time for which slow gridpoint requests delay a new outlook. */
 const FETCH_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Fetches one gridpoint per entry of `cells`, in order. Omits those that fail or are not started within the timeout. */

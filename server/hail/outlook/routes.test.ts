@@ -62,7 +62,7 @@ test.for([
   expect((await server.api.inject(imageUrl)).statusCode).toBe(expectedStatus);
 });
 
-test('returns 400 for an image name that is no SHA-256 digest', async ({server}) => {
+test('returns 400 for an image name that is not a SHA-256 digest', async ({server}) => {
   expect((await server.api.inject('/hail-outlook/images/latest.png')).statusCode).toBe(400);
 });
 

@@ -16,7 +16,7 @@ import {loadStormFile, replaceStormFile} from './stormStore';
 import {createStormIndex} from './stormThreat';
 import {TRACK_DURATION_MS, trackStorms} from './stormTracking';
 
-/** A missed file only refines the tracks, so it may not hold up the newest file for long. */
+/** A missed file only refines the tracks, so its request must not delay the newest file for long. */
 const MISSED_FILE_TIMEOUT_MS = 2 * SECOND_MS;
 
 /** Fetches the files that were published during a start-up or an outage, leaving out those that fail. */

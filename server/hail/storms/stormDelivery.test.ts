@@ -7,7 +7,7 @@ import {test} from '@hail/dev/testing/serverTest';
 import {pollStorms} from './pollStorms';
 
 /** Leaves out the risk cycle, so only the storm poll can cause a push. */
-async function pollAndDeliver(server) {
+async function pollStormsAndSendPushes(server) {
   await pollStorms(server.context);
   await server.drainQueues();
 }
@@ -16,7 +16,7 @@ test('a new storm file pushes the arrival time and size without waiting for the 
   await createMonitoredAccount(server);
   server.noaa.probSevere.addStorm({target: NORMAN, arrivalMinutes: 25, sizeIn: 1.75});
 
-  await pollAndDeliver(server);
+  await pollStormsAndSendPushes(server);
 
   expect(server.pushSender.sentPushes).toMatchObject([
     {title: 'Hail may reach Home in about 25 min', body: 'Up to golf ball size (1.75 in). Cover your vehicle now.'},
@@ -27,7 +27,7 @@ test('sends no push for a storm elsewhere', async ({server}) => {
   await createMonitoredAccount(server);
   server.noaa.probSevere.addStorm({target: DENVER});
 
-  await pollAndDeliver(server);
+  await pollStormsAndSendPushes(server);
 
   expect(server.pushSender.sentPushes).toEqual([]);
 });
@@ -37,7 +37,7 @@ test('sends one push while a storm approaches and passes', async ({server}) => {
   server.noaa.probSevere.addStorm({target: NORMAN});
 
   for (let fileCount = 0; fileCount < 7; fileCount++) {
-    await pollAndDeliver(server);
+    await pollStormsAndSendPushes(server);
     server.clock.advance(10 * MINUTE_MS);
   }
 
@@ -47,10 +47,10 @@ test('sends one push while a storm approaches and passes', async ({server}) => {
 test('at low sensitivity, pushes only once the storm is near enough to reach 60 %', async ({server}) => {
   await createMonitoredAccount(server, {hailSensitivity: 'low'});
   server.noaa.probSevere.addStorm({target: NORMAN, arrivalMinutes: 32, hailProb: 80});
-  await pollAndDeliver(server);
+  await pollStormsAndSendPushes(server);
 
   server.clock.advance(10 * MINUTE_MS);
-  await pollAndDeliver(server);
+  await pollStormsAndSendPushes(server);
 
   expect(server.pushSender.sentPushes).toMatchObject([{title: 'Hail may reach Home in about 20 min'}]);
 });
@@ -58,7 +58,7 @@ test('at low sensitivity, pushes only once the storm is near enough to reach 60 
 test('keeps the risk from the last file while no new file arrives', async ({server}) => {
   const account = await createMonitoredAccount(server);
   server.noaa.probSevere.addStorm({target: NORMAN});
-  await pollAndDeliver(server);
+  await pollStormsAndSendPushes(server);
 
   server.clock.advance(35 * MINUTE_MS);
 

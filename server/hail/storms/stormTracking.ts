@@ -58,7 +58,7 @@ function estimateTrackVelocity(track: TrackPoint[]): Vector | null {
   return Math.hypot(velocity.x, velocity.y) <= MAX_TRACK_KM_PER_MINUTE ? velocity : null;
 }
 
-/** Averages NOAA's motion, which tends to be too slow, with that of the track. With neither, the storm stands still. */
+/** Averages NOAA's motion, which tends to be too slow, with that of the track. With neither, the velocity is zero. */
 export function estimateVelocityKmPerMinute({publishedMotionMetersPerSecond, track}: TrackedStorm): Vector {
   const estimates = [
     publishedMotionMetersPerSecond && scaleVector(publishedMotionMetersPerSecond, KM_PER_MINUTE_PER_METER_PER_SECOND),

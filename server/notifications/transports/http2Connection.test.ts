@@ -20,7 +20,7 @@ async function connectToUnresponsiveServer() {
 beforeEach(() => vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval']}));
 afterEach(() => vi.useRealTimers());
 
-test('closes an idle connection that does not answer a ping', async () => {
+test('closes an idle connection that does not acknowledge a ping', async () => {
   const connection = await connectToUnresponsiveServer();
   expect(connection.isOpen).toBe(true);
 

@@ -93,7 +93,7 @@ export class Http2Connection {
     });
   }
 
-  /** Accepts no new request, and destroys the socket after the active requests have had their time. */
+  /** Accepts no new request, and destroys the socket after the timeout of the active requests. */
   close(): void {
     this.session.close();
     setTimeout(() => this.socketController.abort(), DRAIN_TIMEOUT_MS).unref();

@@ -11,7 +11,7 @@ export interface PushOptions {
 
 export type PushResult =
   | {status: 'sent'}
-  /** A temporary failure. `retryAfterMs` is the delay that the service asked for. */
+  /** A temporary failure. `retryAfterMs` is the service's Retry-After delay. */
   | {status: 'failed'; reason: string; retryAfterMs?: number}
   /** A failure that a retry cannot fix. The token may be valid, since a configuration error looks the same. */
   | {status: 'rejected'; reason: string}
