@@ -1,6 +1,6 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import {defineConfig, globalIgnores} from 'eslint/config';
-import tseslint from 'typescript-eslint';
+import {configs as typescriptConfigs} from 'typescript-eslint';
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
@@ -29,7 +29,7 @@ export default defineConfig(
   {files: [...APP_FILES, ...DEV_APP_FILES, '**/*.{js,cjs,mjs}'], extends: [expoConfig]},
   {
     files: TYPESCRIPT_FILES,
-    extends: [tseslint.configs.recommendedTypeChecked],
+    extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: {parserOptions: {project: './server/tsconfig.json', tsconfigRootDir: import.meta.dirname}},
     rules: {
       eqeqeq: 'error',
@@ -55,7 +55,7 @@ export default defineConfig(
   },
   {
     files: TEST_FILES,
-    extends: [tseslint.configs.disableTypeChecked],
+    extends: [typescriptConfigs.disableTypeChecked],
     rules: {'@typescript-eslint/explicit-function-return-type': 'off'},
   },
   defineImportBoundary(APP_FILES, [TOOLING_IMPORTS, SERVER_IMPORTS, '^\\./(dev|server)/']),
