@@ -25,7 +25,9 @@ function buildStormView({path: {storm, parameters}, ring}: SweptArea): Storm {
 }
 
 export function registerStormRoutes(api: Api, {weather, getNow}: ServerContext): void {
-  api.get('/storms', {schema: {response: {200: stormListSchema}}}, async () => {
+  // The default serializer validates each of the thousands of coordinates, which is slow.
+  const routeOptions = {schema: {response: {200: stormListSchema}}, serializerCompiler: () => JSON.stringify};
+  api.get('/storms', routeOptions, async () => {
     const {storms, sources} = await weather.getSnapshot();
     const {validAt, endsAt, riskAreas} = storms;
     const now = getNow();
