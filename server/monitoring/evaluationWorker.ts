@@ -9,7 +9,7 @@ import {requestEvaluation, type EvaluationScope} from './evaluationQueue';
 import {lockUsers} from './userLocks';
 import {isSnapshotCurrent} from './weatherCache';
 
-const USERS_PER_BATCH = 500;
+const USERS_PER_BATCH = 250;
 export const EVALUATION_RETRY_DELAY_MS = 5 * SECOND_MS;
 
 type WideScope = Exclude<EvaluationScope, {type: 'users'}>;
