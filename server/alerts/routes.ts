@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {alertListSchema, alertSchema, MAX_ALERT_ID_LENGTH} from '@hail/common/schemas/alerts';
 import type {ServerContext} from '../context';
 import {ApiError} from '../http/errors';
+import {WITHOUT_RESPONSE_VALIDATION} from '../http/responseValidation';
 import type {Api} from '../http/types';
 import {loadUserWeather} from '../locations/userWeather';
 import {isStale} from '../noaa/sourceStatus';
@@ -19,19 +20,23 @@ const alertParamsSchema = z.object({
 export function registerAlertRoutes(api: Api, context: ServerContext): void {
   const {database} = context;
 
-  api.get('/alerts', {schema: {response: {200: alertListSchema}}}, async ({session}) => {
-    const userWeather = await loadUserWeather(context, session.user);
-    const alerts = await Promise.all([
-      listNwsAlerts(database, userWeather),
-      listEarlyHailAlerts(database, userWeather),
-    ]);
-    const {lastSuccessAt} = userWeather.weather.sources.alerts;
-    return {
-      alerts: alerts.flat().sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt)),
-      fetchedAt: lastSuccessAt?.toISOString() ?? null,
-      isStale: isStale(lastSuccessAt, userWeather.now),
-    };
-  });
+  api.get(
+    '/alerts',
+    {...WITHOUT_RESPONSE_VALIDATION, schema: {response: {200: alertListSchema}}},
+    async ({session}) => {
+      const userWeather = await loadUserWeather(context, session.user);
+      const alerts = await Promise.all([
+        listNwsAlerts(database, userWeather),
+        listEarlyHailAlerts(database, userWeather),
+      ]);
+      const {lastSuccessAt} = userWeather.weather.sources.alerts;
+      return {
+        alerts: alerts.flat().sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt)),
+        fetchedAt: lastSuccessAt?.toISOString() ?? null,
+        isStale: isStale(lastSuccessAt, userWeather.now),
+      };
+    },
+  );
 
   api.get(
     '/alerts/:id',

@@ -9,6 +9,7 @@ import {idParamsSchema, positionSchema, type Position} from '@hail/common/schema
 import type {ServerContext} from '../context';
 import {isInsideCoverage} from '../geocoding/coverage';
 import {ApiError} from '../http/errors';
+import {WITHOUT_RESPONSE_VALIDATION} from '../http/responseValidation';
 import type {Api} from '../http/types';
 import {listLocations} from './listLocations';
 import {deleteLocation, getLocationById, insertLocation, reorderLocations, updateLocation} from './locationStore';
@@ -21,9 +22,13 @@ function assertInsideCoverage(position: Position): void {
 }
 
 export function registerLocationRoutes(api: Api, context: ServerContext): void {
-  api.get('/locations', {schema: {response: {200: locationListSchema}}}, async ({session}) => ({
-    locations: await listLocations(context, session.user),
-  }));
+  api.get(
+    '/locations',
+    {...WITHOUT_RESPONSE_VALIDATION, schema: {response: {200: locationListSchema}}},
+    async ({session}) => ({
+      locations: await listLocations(context, session.user),
+    }),
+  );
 
   api.post(
     '/locations',

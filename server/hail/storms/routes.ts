@@ -1,5 +1,6 @@
 import {stormListSchema, type Storm} from '@hail/common/schemas/hail';
 import type {ServerContext} from '../../context';
+import {WITHOUT_RESPONSE_VALIDATION} from '../../http/responseValidation';
 import type {Api} from '../../http/types';
 import {isStale} from '../../noaa/sourceStatus';
 import {computeHailProbability} from './stormProbability';
@@ -25,9 +26,7 @@ function buildStormView({path: {storm, parameters}, ring}: SweptArea): Storm {
 }
 
 export function registerStormRoutes(api: Api, {weather, getNow}: ServerContext): void {
-  // The default serializer validates each of the thousands of coordinates, which is slow.
-  const routeOptions = {schema: {response: {200: stormListSchema}}, serializerCompiler: () => JSON.stringify};
-  api.get('/storms', routeOptions, async () => {
+  api.get('/storms', {...WITHOUT_RESPONSE_VALIDATION, schema: {response: {200: stormListSchema}}}, async () => {
     const {storms, sources} = await weather.getSnapshot();
     const {validAt, endsAt, riskAreas} = storms;
     const now = getNow();
