@@ -32,7 +32,7 @@ export function listScheduledJobs(settings: Settings): ScheduledJob[] {
 
 /** In pipeline order: an evaluation queues pushes. */
 export const QUEUE_WORKERS: QueueWorker[] = [
-  {name: 'evaluate-locations', concurrency: 2, processNext: processNextEvaluation},
+  {name: 'evaluate-locations', concurrency: 4, processNext: processNextEvaluation},
   // Each platform has its own workers, so that a slow push service does not delay the other.
   ...platformSchema.options.map((platform): QueueWorker => ({
     name: `send-${platform}-pushes`,
