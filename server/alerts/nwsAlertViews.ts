@@ -1,24 +1,48 @@
-import {sql} from 'kysely';
+import {sql, type SelectQueryBuilder} from 'kysely';
 
 import {getEventTypeCode} from '@hail/common/alertCatalog';
 import {ALERT_RETENTION_MS} from '@hail/common/durations';
 import type {Alert} from '@hail/common/schemas/alerts';
 import type {Database} from '../database/connection';
+import type {Schema} from '../database/schema';
 import {formatBox, unwrapLongitude} from '../geometry/area';
 import {groupBy} from '../groupBy';
 import type {SavedLocation} from '../locations/locationStore';
 import type {UserWeather} from '../locations/userWeather';
 import {compareMessages, createAlertIndex} from './alertIndex';
+import {MESSAGE_SUMMARY_COLUMNS, type MessageSummary} from './messageStore';
 import type {AlertMessageRow} from './tables';
 
+const DETAIL_COLUMNS = ['headline', 'description', 'instruction', 'removedAt'] as const;
+
+type DetailedMessage = MessageSummary & Pick<AlertMessageRow, (typeof DETAIL_COLUMNS)[number]>;
+
 interface Match {
-  message: AlertMessageRow;
+  message: DetailedMessage;
   location: SavedLocation;
   isActive: boolean;
 }
 
+function listZoneKeys({assessments}: UserWeather): string[] {
+  return [...new Set(assessments.flatMap(({location}) => location.zoneKeys))];
+}
+
+/** Reduces each message's `zoneKeys` to those of the user, because a watch can have hundreds. */
+function selectMessages(
+  database: Database,
+  userWeather: UserWeather,
+): SelectQueryBuilder<Schema, 'alertMessages', DetailedMessage> {
+  const sharedZoneKeys = sql<string[]>`
+    ARRAY(SELECT key FROM unnest(zone_keys) AS key WHERE key = ANY(${listZoneKeys(userWeather)}))
+  `;
+  return database
+    .selectFrom('alertMessages')
+    .select(MESSAGE_SUMMARY_COLUMNS.filter(column => column !== 'zoneKeys'))
+    .select([...DETAIL_COLUMNS, sharedZoneKeys.as('zoneKeys')]);
+}
+
 /** Pairs `messages` with the user's locations that they cover: active pairs first, then newest first. */
-function matchMessages(messages: AlertMessageRow[], {assessments}: UserWeather): Match[] {
+function matchMessages(messages: DetailedMessage[], {assessments}: UserWeather): Match[] {
   const index = createAlertIndex(messages.filter(message => message.action !== 'cancel'));
   return assessments
     .flatMap(({location, alerts}) =>
@@ -29,7 +53,7 @@ function matchMessages(messages: AlertMessageRow[], {assessments}: UserWeather):
     .sort((a, b) => Number(b.isActive) - Number(a.isActive) || compareMessages(a.message, b.message));
 }
 
-function isRetained({endsAt, removedAt}: AlertMessageRow, now: Date): boolean {
+function isRetained({endsAt, removedAt}: DetailedMessage, now: Date): boolean {
   return Math.min(endsAt.getTime(), removedAt?.getTime() ?? Infinity) > now.getTime() - ALERT_RETENTION_MS;
 }
 
@@ -61,14 +85,12 @@ function buildAlert({message, location, isActive}: Match, eventMatches: Match[])
 
 /** Returns one alert per event that covers one of the user's locations, or did within the last 48 hours. */
 export async function listNwsAlerts(database: Database, userWeather: UserWeather): Promise<Alert[]> {
-  const locations = userWeather.assessments.map(({location}) => location);
-  const zoneCondition = sql<boolean>`zone_keys && ${[...new Set(locations.flatMap(location => location.zoneKeys))]}`;
-  const boundsConditions = locations.map(
-    ({lat, lon}) => sql<boolean>`bounds && ${formatBox([unwrapLongitude(lon), lat, unwrapLongitude(lon), lat])}`,
+  const zoneCondition = sql<boolean>`zone_keys && ${listZoneKeys(userWeather)}`;
+  const boundsConditions = userWeather.assessments.map(
+    ({location: {lat, lon}}) =>
+      sql<boolean>`bounds && ${formatBox([unwrapLongitude(lon), lat, unwrapLongitude(lon), lat])}`,
   );
-  const candidates = await database
-    .selectFrom('alertMessages')
-    .selectAll()
+  const candidates = await selectMessages(database, userWeather)
     .where(builder => builder.or([zoneCondition, ...boundsConditions]))
     .execute();
 
@@ -84,7 +106,7 @@ export async function findNwsAlert(
   id: string,
 ): Promise<Alert | undefined> {
   const eventKey = database.selectFrom('alertMessages').select('eventKey').where('id', '=', id);
-  const messages = await database.selectFrom('alertMessages').selectAll().where('eventKey', '=', eventKey).execute();
+  const messages = await selectMessages(database, userWeather).where('eventKey', '=', eventKey).execute();
   const matches = matchMessages(messages, userWeather);
 
   // The segments of one event have different texts. An active segment is preferred to an ended one.
