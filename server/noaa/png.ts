@@ -3,5 +3,8 @@ const PNG_END_CHUNK = Buffer.from('0000000049454e44ae426082', 'hex');
 
 /** False for a truncated image, and for an error page that was sent with status 200. */
 export function isCompletePng(body: Buffer): boolean {
-  return body.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE) && body.includes(PNG_END_CHUNK);
+  return (
+    body.subarray(0, PNG_SIGNATURE.length).equals(PNG_SIGNATURE) &&
+    body.subarray(-PNG_END_CHUNK.length).equals(PNG_END_CHUNK)
+  );
 }

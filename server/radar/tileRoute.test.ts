@@ -141,6 +141,7 @@ test.for([
   ['an error status', {status: 403}],
   ['an XML exception with status 200', {status: 200, body: '<ServiceExceptionReport/>'}],
   ['a truncated PNG', {status: 200, body: SMALL_PNG.subarray(0, -4)}],
+  ['a PNG followed by an error message', {status: 200, body: Buffer.concat([SMALL_PNG, Buffer.from('Error')])}],
   [
     'a blank PNG with a warning that the scan is missing',
     {status: 200, body: SMALL_PNG, headers: {warning: '99 No nearest value found on conus:conus_bref_qcd: time'}},
