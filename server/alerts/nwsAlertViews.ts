@@ -27,13 +27,13 @@ function listZoneKeys({assessments}: UserWeather): string[] {
   return [...new Set(assessments.flatMap(({location}) => location.zoneKeys))];
 }
 
-/** Reduces each message's `zoneKeys` to those of the user, because a watch can have hundreds. */
+/** Reduces each message's `zoneKeys` to those among `userZoneKeys`, because a watch can have hundreds. */
 function selectMessages(
   database: Database,
-  userWeather: UserWeather,
+  userZoneKeys: string[],
 ): SelectQueryBuilder<Schema, 'alertMessages', DetailedMessage> {
   const sharedZoneKeys = sql<string[]>`
-    ARRAY(SELECT key FROM unnest(zone_keys) AS key WHERE key = ANY(${listZoneKeys(userWeather)}))
+    ARRAY(SELECT key FROM unnest(zone_keys) AS key WHERE key = ANY(${userZoneKeys}))
   `;
   return database
     .selectFrom('alertMessages')
@@ -85,12 +85,13 @@ function buildAlert({message, location, isActive}: Match, eventMatches: Match[])
 
 /** Returns one alert per event that covers one of the user's locations, or did within the last 48 hours. */
 export async function listNwsAlerts(database: Database, userWeather: UserWeather): Promise<Alert[]> {
-  const zoneCondition = sql<boolean>`zone_keys && ${listZoneKeys(userWeather)}`;
+  const userZoneKeys = listZoneKeys(userWeather);
+  const zoneCondition = sql<boolean>`zone_keys && ${userZoneKeys}`;
   const boundsConditions = userWeather.assessments.map(
     ({location: {lat, lon}}) =>
       sql<boolean>`bounds && ${formatBox([unwrapLongitude(lon), lat, unwrapLongitude(lon), lat])}`,
   );
-  const candidates = await selectMessages(database, userWeather)
+  const candidates = await selectMessages(database, userZoneKeys)
     .where(builder => builder.or([zoneCondition, ...boundsConditions]))
     .execute();
 
@@ -106,7 +107,7 @@ export async function findNwsAlert(
   id: string,
 ): Promise<Alert | undefined> {
   const eventKey = database.selectFrom('alertMessages').select('eventKey').where('id', '=', id);
-  const messages = await selectMessages(database, userWeather).where('eventKey', '=', eventKey).execute();
+  const messages = await selectMessages(database, listZoneKeys(userWeather)).where('eventKey', '=', eventKey).execute();
   const matches = matchMessages(messages, userWeather);
 
   // The segments of one event have different texts. An active segment is preferred to an ended one.
