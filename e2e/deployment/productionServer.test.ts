@@ -73,7 +73,7 @@ test.for([
   ['GET', '/'],
   ['GET', '/dev/state'],
   ['POST', '/dev/sign-in', {login: 'owner'}],
-])('answers 404 on the control route %s %s', async ([method, path, body]) => {
+])('returns 404 on the control route %s %s', async ([method, path, body]) => {
   expect((await sendRequest('', method, path, body)).status).toBe(404);
 });
 
@@ -83,7 +83,7 @@ test.for(testLoginSchema.options)('grants nothing to the e-mail address of the %
   expect((await sendRequest(sessionToken, 'GET', '/locations')).status).toBe(403);
 });
 
-test('answers 404 for the owner code of the dev server', async () => {
+test('returns 404 for the owner code of the dev server', async () => {
   const sessionToken = await signInByMail('claimant@example.com');
 
   expect((await sendRequest(sessionToken, 'POST', '/owner/claim', TEST_OWNER_CODE)).status).toBe(404);

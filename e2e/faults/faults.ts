@@ -29,13 +29,13 @@ function defineDatabaseFault(durationSeconds: number): Fault {
 
 export const FAULTS: Fault[] = [
   {name: 'None', inject: ({startFanOut}) => startFanOut()},
-  defineFeedFault('NWS answers 500 for 3 s', {status: 500}),
-  defineFeedFault('NWS answers 429 with Retry-After: 5', {status: 429, headers: {'retry-after': '5'}}),
-  defineFeedFault('NWS does not answer', 'hang'),
+  defineFeedFault('NWS returns 500 for 3 s', {status: 500}),
+  defineFeedFault('NWS returns 429 with Retry-After: 5', {status: 429, headers: {'retry-after': '5'}}),
+  defineFeedFault('NWS does not respond', 'hang'),
   defineFeedFault('NWS sends a truncated body for 3 s', {status: 200, body: '{"features": ['}),
   defineFeedFault('NWS sends a 40 MB body for 3 s', {status: 200, body: Buffer.alloc(40_000_000, ' ')}),
   {
-    name: 'Every other NOAA source does not answer',
+    name: 'Every other NOAA source does not respond',
     async inject({deployment: {noaa}, startFanOut}) {
       ['/ProbSevere', '/products', '/geoserver', '/points', '/gridpoints'].forEach(prefix =>
         noaa.overrides.set(prefix, 'hang'),
@@ -54,7 +54,7 @@ export const FAULTS: Fault[] = [
     },
   },
   {
-    name: 'APNs answers 503 to 1,000 pushes',
+    name: 'APNs returns 503 to 1,000 pushes',
     async inject({deployment: {apns}, startFanOut}) {
       apns.nextFailures.push(...Array.from({length: 1000}, () => buildApnsError(503, 'ServiceUnavailable')));
       await startFanOut();
